@@ -21,7 +21,10 @@ function layer(folders, above, { packages = [], paths = [kitOnly] } = {}) {
     files: folders.map((folder) => `${folder}/**/*.{ts,tsx}`),
     ignores: TESTS,
     rules: {
-      'no-restricted-imports': ['error', { paths: [...paths, dateFnsIndex], patterns: [{ group }] }],
+      'no-restricted-imports': [
+        'error',
+        { paths: [...paths, dateFnsIndex], patterns: [{ group }] },
+      ],
     },
   };
 }

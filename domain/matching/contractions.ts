@@ -34,7 +34,11 @@ export function withFullForms(answer: string): string[] {
   return words.reduce(
     (starts, word, index) => {
       const [, bare = word, mark = ''] = /^(.+?)([.,;:!?]*)$/.exec(word) ?? [];
-      const full = fullForm(bare, words[index - 1], mark ? '' : words[index + 1]?.replace(/\W+$/, ''));
+      const full = fullForm(
+        bare,
+        words[index - 1],
+        mark ? '' : words[index + 1]?.replace(/\W+$/, ''),
+      );
       const forms = full ? [word, full + mark] : [word];
       return starts.flatMap((start) => forms.map((form) => `${start} ${form}`.trim()));
     },

@@ -102,7 +102,9 @@ describe('properties', () => {
         const typed = same ? answer : other;
         const verdict = isAccepted({ answers: [answer] }, typed);
         if (same) expect(verdict).toBe(true);
-        expect(isAccepted({ answers: [retype(answer, rolls)] }, retype(typed, rolls))).toBe(verdict);
+        expect(isAccepted({ answers: [retype(answer, rolls)] }, retype(typed, rolls))).toBe(
+          verdict,
+        );
       }),
     );
   });

@@ -27,21 +27,19 @@ function flattenPassage(form: PassageFile['form'], written: PassageFile['passage
   const { id, theme, title } = written;
   const sections = 'sections' in written ? written.sections : undefined;
   const shared = 'options' in written ? written.options : sections?.map((part) => part.title);
-  const exercises = written.items.map(
-    ({ answer, ...item }, index): Exercise => ({
-      ...('prompt' in item ? undefined : { gap: index + 1 }),
-      prompt: '',
-      options: shared ?? [],
-      ...item,
-      kind: 'choice',
-      form,
-      taskType: TASK_TYPES[form],
-      source: 'original',
-      theme,
-      passageId: id,
-      answers: [answer],
-    }),
-  );
+  const exercises = written.items.map(({ answer, ...item }, index): Exercise => ({
+    ...('prompt' in item ? undefined : { gap: index + 1 }),
+    prompt: '',
+    options: shared ?? [],
+    ...item,
+    kind: 'choice',
+    form,
+    taskType: TASK_TYPES[form],
+    source: 'original',
+    theme,
+    passageId: id,
+    answers: [answer],
+  }));
   const text = 'text' in written ? written.text : '';
   return { exercises, passages: [{ id, title, text, sections }] };
 }
@@ -57,16 +55,14 @@ export function flatten(file: BankFile): Flattened {
   }
   const common = { form: file.form, source: 'original' } as const;
   if (file.form === 'listening-choice') {
-    const exercises = file.items.map(
-      ({ answer, recordingTask, ...item }): Exercise => ({
-        ...item,
-        ...common,
-        kind: 'choice',
-        taskType: recordingTask,
-        audioId: file.audioId,
-        answers: [answer],
-      }),
-    );
+    const exercises = file.items.map(({ answer, recordingTask, ...item }): Exercise => ({
+      ...item,
+      ...common,
+      kind: 'choice',
+      taskType: recordingTask,
+      audioId: file.audioId,
+      answers: [answer],
+    }));
     return { exercises, passages: [] };
   }
   const taskType = TASK_TYPES[file.form];
