@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { letterAt } from '@/domain/letters';
 
-const text = z.string().trim().min(1);
-const id = z.string().regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'use small letters, digits and hyphens');
+export const text = z.string().trim().min(1);
+export const id = z
+  .string()
+  .regex(/^[a-z0-9]+(-[a-z0-9]+)*$/, 'use small letters, digits and hyphens');
 const options = (count: number): z.ZodArray<typeof text> => z.array(text).length(count);
 const letter = (count: number): z.ZodType<string> =>
   z.enum(Array.from({ length: count }, (_, index) => letterAt(index)));

@@ -1,0 +1,33 @@
+import { FileFault } from '../read-text';
+import { check } from './commands/check';
+import { UsageFault, type Command } from './commands/command';
+
+const COMMANDS = new Map<string, Command>(Object.entries({ check }));
+
+const USAGE = `Usage: npm run -s bank -- <command>
+
+  check [folder]   Check all the content, or the items of one folder or file`;
+
+async function run([name = '', ...args]: string[]): Promise<void> {
+  const command = COMMANDS.get(name);
+  if (!command) throw new UsageFault(name ? `Unknown command "${name}".` : 'Name a command.');
+  const { lines, failed } = await command(args);
+  // Setting the code lets a pipe drain, which process.exit would cut short.
+  process.exitCode = failed ? 1 : 0;
+  process.stdout.write(lines.map((line) => `${line}\n`).join(''));
+}
+
+function report(error: Error): void {
+  const isUsage = error instanceof UsageFault;
+  const isExpected = isUsage || error instanceof FileFault || 'syscall' in error;
+  console.error(isExpected ? error.message : error);
+  if (isUsage) console.error(`\n${USAGE}`);
+  process.exitCode = isUsage ? 2 : 1;
+}
+
+// A reader such as `head` may close the pipe once it has seen enough.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') report(error);
+});
+
+run(process.argv.slice(2)).catch(report);

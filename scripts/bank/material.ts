@@ -1,0 +1,76 @@
+import { existsSync } from 'node:fs';
+import { join, resolve } from 'node:path';
+import type {
+  Exercise,
+  Flashcard,
+  Passage,
+  RuleCard,
+  Skill,
+  Theme,
+  WritingTopic,
+} from '@/types/content';
+import { FileFault } from '../read-text';
+import { loadDictionaries, type Dictionaries } from './dictionaries';
+import { BANK_FOLDER, readBank } from './read-bank';
+import { FLASHCARDS_FOLDER, readFlashcards } from './read-flashcards';
+import { readRuleCards, readSkills, readThemes, RULE_CARDS_FILE } from './read-syllabus';
+import { readTopics, TOPICS_FILE } from './read-topics';
+import { NOTHING_RELEASED, readReleased, RELEASED_FILE, type Released } from './released';
+
+export type Filed<T> = T & { path: string };
+
+/** Everything that the rules look at. */
+export interface Material {
+  /** The whole bank was read, so whatever it lacks is really missing. */
+  isWhole: boolean;
+  items: Filed<Exercise>[];
+  passages: Filed<Passage>[];
+  officialItems: Filed<Exercise>[];
+  flashcards: Filed<Flashcard>[];
+  topics: Filed<WritingTopic>[];
+  ruleCards: RuleCard[];
+  skills: Skill[];
+  themes: Theme[];
+  released: Released;
+  dictionaries: Dictionaries;
+}
+
+/** Reads all the content, or only the items of one folder. An unreadable file stops nothing else. */
+export async function readMaterial(
+  folder = BANK_FOLDER,
+): Promise<{ material: Material; unreadable: string[] }> {
+  const { files, faults: unreadable } = readBank(folder);
+  const isBank = resolve(folder) === resolve(BANK_FOLDER);
+
+  function besideBank<T>(path: string, read: () => T): T | undefined {
+    if (!isBank || !existsSync(path)) return undefined;
+    try {
+      return read();
+    } catch (error) {
+      if (!(error instanceof FileFault)) throw error;
+      unreadable.push(error.message);
+      return undefined;
+    }
+  }
+
+  const material: Material = {
+    items: files.flatMap(({ path, exercises }) => exercises.map((item) => ({ ...item, path }))),
+    passages: files.flatMap(({ path, passages }) => passages.map((text) => ({ ...text, path }))),
+    officialItems: [],
+    flashcards: (besideBank(FLASHCARDS_FOLDER, readFlashcards) ?? []).map((card) => ({
+      ...card,
+      path: join(FLASHCARDS_FOLDER, `${card.categoryId}.json`),
+    })),
+    topics: (besideBank(TOPICS_FILE, readTopics) ?? []).map((topic) => ({
+      ...topic,
+      path: TOPICS_FILE,
+    })),
+    ruleCards: besideBank(RULE_CARDS_FILE, readRuleCards) ?? [],
+    released: besideBank(RELEASED_FILE, readReleased) ?? NOTHING_RELEASED,
+    skills: readSkills(),
+    themes: readThemes(),
+    dictionaries: await loadDictionaries(),
+    isWhole: isBank && unreadable.length === 0,
+  };
+  return { material, unreadable };
+}

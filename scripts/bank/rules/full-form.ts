@@ -1,0 +1,34 @@
+import { withFullForms } from '@/domain/matching/contractions';
+import { answerPositions, fillGap, opensQuestion, rewrite } from '../gap-context';
+import { holdsGivenWord } from './given-word';
+import { isSettled } from './is-settled';
+import { eachTyped } from './rule';
+
+/** After a noun, 's may be a possessive, so only these words and the start of the gap count. */
+const TWO_READINGS =
+  /^(|i|you|he|she|it|we|they|that|there|here|what|where|who|how|when|why)('s|'d)$/;
+
+function readings(word: string): string[] {
+  const [, stem, ending] = TWO_READINGS.exec(word) ?? [];
+  if (!ending) return withFullForms(word).slice(1);
+  const verbs = ending === "'s" ? ['is', 'has'] : ['would', 'had'];
+  return verbs.map((verb) => `${stem} ${verb}`.trim());
+}
+
+export const fullForm = eachTyped((item) =>
+  item.answers.flatMap((answer) => {
+    const gap = fillGap(item.prompt, answer);
+    return answerPositions(gap).map((at) => {
+      const word = gap.tokens[at] ?? '';
+      if (word.endsWith("n't") && opensQuestion(gap, at)) return false;
+      const forms = readings(word)
+        .map((reading) => rewrite(gap, at, 1, reading))
+        .filter((form) => holdsGivenWord(item, form));
+      return (
+        forms.length > 0 &&
+        !forms.some((form) => isSettled(item, form)) &&
+        `"${answer}" needs its full form in answers, within the word limit: "${forms.join('" or "')}"`
+      );
+    });
+  }),
+);
