@@ -1,12 +1,30 @@
 import { FileFault } from '../read-text';
+import { blind } from './commands/blind';
 import { check } from './commands/check';
 import { UsageFault, type Command } from './commands/command';
+import { compare } from './commands/compare';
+import { exportBank } from './commands/export';
+import { mark } from './commands/mark';
+import { release } from './commands/release';
+import { review } from './commands/review';
+import { stats } from './commands/stats';
 
-const COMMANDS = new Map<string, Command>(Object.entries({ check }));
+const COMMANDS = new Map<string, Command>(
+  Object.entries({ check, stats, review, export: exportBank, mark, blind, compare, release }),
+);
 
 const USAGE = `Usage: npm run -s bank -- <command>
 
-  check [folder]   Check all the content, or the items of one folder or file`;
+  check [folder]   Check all the content, or the items of one folder or file
+  stats            Count the items by type, skill, theme and source
+  review [file]    Write a printable page for a teacher (default: bank-review.html)
+  export           Print every bundled exercise as one JSON array
+  mark             Read JSON Lines of {"answers": [...], "typed": "..."}; print true or false
+  blind [--type N] [--form F] [--sample N --seed S]
+                   Print original items without their keys, as JSON Lines
+  compare <file>   Hold a solver's JSON Lines against the keys
+  release [--retire ID]... [--rewrite ID]...
+                   Record the current ids as permanent`;
 
 async function run([name = '', ...args]: string[]): Promise<void> {
   const command = COMMANDS.get(name);

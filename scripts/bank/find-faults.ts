@@ -24,7 +24,7 @@ import { spelling } from './rules/spelling';
 import { uniqueIds } from './rules/unique-ids';
 import { wordLimit } from './rules/word-limit';
 import { wrongAnswersRefused } from './rules/wrong-answers-refused';
-import type { Rule } from './rules/rule';
+import type { Fault, Rule } from './rules/rule';
 
 export const RULES: Record<string, Rule> = {
   'unique-ids': uniqueIds,
@@ -54,11 +54,13 @@ export const RULES: Record<string, Rule> = {
   'flashcard-example': flashcardExample,
 };
 
+export function describeFault({ path, id, message }: Fault): string {
+  return `${path}: ${id}: ${message}`;
+}
+
 /** A line for each fault, naming its file, item and rule, with each file's faults together. */
 export function findFaults(material: Material): string[] {
   return Object.entries(RULES)
-    .flatMap(([name, rule]) =>
-      rule(material).map(({ path, id, message }) => `${path}: ${id}: ${message} [${name}]`),
-    )
+    .flatMap(([name, rule]) => rule(material).map((fault) => `${describeFault(fault)} [${name}]`))
     .sort();
 }

@@ -9,6 +9,7 @@ import type {
   Theme,
   WritingTopic,
 } from '@/types/content';
+import { loadOfficialContent } from '../papers/official-content';
 import { FileFault } from '../read-text';
 import { loadDictionaries, type Dictionaries } from './dictionaries';
 import { BANK_FOLDER, readBank } from './read-bank';
@@ -35,6 +36,16 @@ export interface Material {
   dictionaries: Dictionaries;
 }
 
+const OFFICIAL_FOLDER = 'content/official';
+
+/** Each is filed under its paper's notes, because that is where our own words about it are. */
+function readOfficialItems(): Filed<Exercise>[] {
+  return loadOfficialContent().exercises.map((item) => ({
+    ...item,
+    path: join(OFFICIAL_FOLDER, 'notes', `${item.place?.paperId}.json`),
+  }));
+}
+
 /** Reads all the content, or only the items of one folder. An unreadable file stops nothing else. */
 export async function readMaterial(
   folder = BANK_FOLDER,
@@ -56,7 +67,7 @@ export async function readMaterial(
   const material: Material = {
     items: files.flatMap(({ path, exercises }) => exercises.map((item) => ({ ...item, path }))),
     passages: files.flatMap(({ path, passages }) => passages.map((text) => ({ ...text, path }))),
-    officialItems: [],
+    officialItems: besideBank(OFFICIAL_FOLDER, readOfficialItems) ?? [],
     flashcards: (besideBank(FLASHCARDS_FOLDER, readFlashcards) ?? []).map((card) => ({
       ...card,
       path: join(FLASHCARDS_FOLDER, `${card.categoryId}.json`),

@@ -6,15 +6,16 @@ import { likeness, wordsIn } from './wording';
 
 export const RELEASED_FILE = 'content/released-ids.json';
 
+const prints = z.record(id, z.string().regex(/^([0-9a-f]{3})+$/));
 const schema = z.strictObject({
   /** Each id that learners may have progress on, with its fingerprint. */
-  ids: z.record(id, z.string().regex(/^([0-9a-f]{3})+$/)),
-  retired: z.array(id),
+  ids: prints,
+  retired: prints,
 });
 
 export type Released = z.infer<typeof schema>;
 
-export const NOTHING_RELEASED: Released = { ids: {}, retired: [] };
+export const NOTHING_RELEASED: Released = { ids: {}, retired: {} };
 
 const SAME_ITEM_LIKENESS = 0.5;
 

@@ -28,7 +28,7 @@ export const releasedIds: Rule = (material) => {
   const dropped = material.isWhole ? [...prints.keys()].filter((id) => !present.has(id)) : [];
   return [
     ...faultsIn(current, ({ id, print }) => [
-      retired.includes(id) && 'this id was retired; use a new one',
+      Object.hasOwn(retired, id) && 'this id was retired; use a new one',
       !isSameItem(prints.get(id) ?? print, print) &&
         `this id was released for a different item; use a new id, or run "bank release --rewrite ${id}"`,
     ]),
