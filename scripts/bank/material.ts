@@ -53,8 +53,8 @@ export async function readMaterial(
   const { files, faults: unreadable } = readBank(folder);
   const isBank = resolve(folder) === resolve(BANK_FOLDER);
 
-  function besideBank<T>(path: string, read: () => T): T | undefined {
-    if (!isBank || !existsSync(path)) return undefined;
+  function attempt<T>(path: string, read: () => T): T | undefined {
+    if (!existsSync(path)) return undefined;
     try {
       return read();
     } catch (error) {
@@ -63,6 +63,8 @@ export async function readMaterial(
       return undefined;
     }
   }
+
+  const besideBank: typeof attempt = (path, read) => (isBank ? attempt(path, read) : undefined);
 
   const material: Material = {
     items: files.flatMap(({ path, exercises }) => exercises.map((item) => ({ ...item, path }))),
@@ -77,7 +79,7 @@ export async function readMaterial(
       path: TOPICS_FILE,
     })),
     ruleCards: besideBank(RULE_CARDS_FILE, readRuleCards) ?? [],
-    released: besideBank(RELEASED_FILE, readReleased) ?? NOTHING_RELEASED,
+    released: attempt(RELEASED_FILE, readReleased) ?? NOTHING_RELEASED,
     skills: readSkills(),
     themes: readThemes(),
     dictionaries: await loadDictionaries(),
