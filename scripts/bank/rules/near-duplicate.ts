@@ -1,8 +1,8 @@
 import { likeness, ownWording, passageText, wordsIn } from '../wording';
 import { faultsIn, type Fault, type Place, type Rule } from './rule';
 
-/** Two other nouns in a sentence of eight words still reach this. */
-const TOO_ALIKE = 0.75;
+/** Two other nouns in a sentence of six words still reach this. */
+const TOO_ALIKE = 0.65;
 
 function lookalikes<T extends Place>(things: T[], wordingOf: (thing: T) => string): Fault[] {
   const worded = things.map((thing, index) => ({
