@@ -1,0 +1,68 @@
+import type { Rows, TableName, Tables } from './rows/tables';
+
+export interface Attempt {
+  exerciseId: string;
+  answer: string;
+  correct: boolean;
+  mode: 'practice' | 'review' | 'exam';
+  createdAt: number;
+}
+
+export interface XpEvent {
+  amount: number;
+  reason: 'practice' | 'review' | 'flashcard' | 'essay' | 'exam';
+  createdAt: number;
+}
+
+/** New values of whole rows, where null deletes. Applying it twice is the same as once. */
+export type RowChanges = { [Name in TableName]?: Record<string, Rows[Name] | null> };
+
+/** What one action of the learner does. It is stored whole or not at all. */
+export interface Change {
+  rows?: RowChanges;
+  attempts?: Attempt[];
+  xpEvents?: XpEvent[];
+}
+
+export type Rule = (tables: Tables, now: Date) => Change;
+
+export function changedTables(rows: RowChanges): TableName[] {
+  return Object.keys(rows) as TableName[];
+}
+
+export function applyRows(tables: Tables, rows: RowChanges = {}): Tables {
+  const next: Record<TableName, object> = { ...tables };
+  for (const name of changedTables(rows)) {
+    const table: Record<string, unknown> = { ...tables[name] };
+    for (const [id, row] of Object.entries(rows[name] ?? {})) {
+      if (row === null) delete table[id];
+      else table[id] = row;
+    }
+    next[name] = table;
+  }
+  return next as Tables;
+}
+
+export function mergeRows(earlier: RowChanges = {}, later: RowChanges = {}): RowChanges {
+  const merged: Partial<Record<TableName, object>> = { ...earlier };
+  for (const name of changedTables(later)) merged[name] = { ...earlier[name], ...later[name] };
+  return merged as RowChanges;
+}
+
+/** Makes one rule of several. Each sees the tables as the one before it left them. */
+export function inOrder(...rules: Rule[]): Rule {
+  return (tables, now) => {
+    const whole: Required<Change> = { rows: {}, attempts: [], xpEvents: [] };
+    let current = tables;
+    let last: RowChanges | undefined;
+    for (const rule of rules) {
+      current = applyRows(current, last);
+      const { rows, attempts = [], xpEvents = [] } = rule(current, now);
+      last = rows;
+      whole.rows = mergeRows(whole.rows, rows);
+      whole.attempts.push(...attempts);
+      whole.xpEvents.push(...xpEvents);
+    }
+    return whole;
+  };
+}

@@ -1,0 +1,52 @@
+import type { Exercise } from '@/types/content';
+import type { Outcome } from './answering';
+import { modelAnswer, wordsOf } from './marking';
+import { compareWithKey, type Piece } from './matching/compare';
+import { matchAnswer, modelAnswers } from './matching/match';
+import { normalise } from './matching/normalise';
+
+/** Everything that a verdict has to teach, apart from the item's own explanation. */
+export interface Lesson {
+  verdict: Outcome | 'slip';
+  /** Absent where it is the model answer itself, or where there was none. */
+  given?: string | Piece[][];
+  model: string | Piece[][];
+  otherAnswers: string[];
+  /** Why this very answer is wrong, in Polish. */
+  reason?: string;
+  /** The board lets it pass, though it is not the clean key. */
+  tolerated?: boolean;
+}
+
+export function lessonFor(
+  exercise: Exercise,
+  { answer, outcome }: { answer: string; outcome: Outcome },
+  isEnglishWord: (word: string) => boolean,
+): Lesson {
+  const plain = { verdict: outcome, model: modelAnswer(exercise), otherAnswers: [] };
+  if (exercise.kind === 'choice') {
+    return { ...plain, given: outcome === 'wrong' ? wordsOf(exercise, answer) : undefined };
+  }
+
+  const models = modelAnswers(exercise);
+  const besides = (shown: string): string[] => models.filter((model) => model !== shown);
+  const match = matchAnswer(exercise, answer);
+  if (match.kind === 'right') {
+    const model = models.find((form) => normalise(form) === normalise(answer)) ?? plain.model;
+    return { ...plain, model, otherAnswers: besides(model) };
+  }
+  if (match.kind !== 'wrong' || exercise.byMeaning || normalise(answer) === '') {
+    const [model = plain.model] = models;
+    const tolerated = match.kind === 'tolerated';
+    return { ...plain, model, given: answer || undefined, otherAnswers: besides(model), tolerated };
+  }
+
+  const { closest, typed, model, spellingSlip } = compareWithKey(exercise, answer, isEnglishWord);
+  return {
+    verdict: spellingSlip ? 'slip' : outcome,
+    given: typed,
+    model,
+    otherAnswers: besides(closest),
+    reason: match.known?.why,
+  };
+}
