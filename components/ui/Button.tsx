@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import type { Colour } from '@/constants/palette';
+import { useTheme } from '@/contexts/ThemeContext';
+import { Icon, type IconName } from './Icon';
+import { Tap, type TapProps } from './Tap';
+import { Text } from './Text';
+
+const LOOKS = {
+  filled: { box: 'bg-action min-h-14 px-6', ink: 'onAction' },
+  outlined: { box: 'bg-card border border-fieldEdge min-h-14 px-5', ink: 'ink' },
+  plain: { box: 'px-3', ink: 'accent' },
+  danger: { box: 'bg-danger min-h-14 px-6', ink: 'onAction' },
+  plainDanger: { box: 'px-3', ink: 'wrongInk' },
+  hero: { box: 'bg-heroButton min-h-13 px-6', ink: 'onHeroButton' },
+} satisfies Record<string, { box: string; ink: Colour }>;
+
+export interface ButtonProps extends Omit<TapProps, 'children'> {
+  label: string;
+  look?: keyof typeof LOOKS;
+  icon?: IconName;
+  /** Ignores presses without looking disabled, for a moment after its meaning changes. */
+  waiting?: boolean;
+}
+
+export function Button(props: ButtonProps): ReactElement {
+  const { label, look = 'filled', icon, disabled, waiting, style, ...rest } = props;
+  const { tw } = useTheme();
+  const ink = disabled ? 'quietInk' : LOOKS[look].ink;
+  const box = tw.style(
+    'flex-row items-center justify-center gap-2 rounded-full py-2',
+    LOOKS[look].box,
+    disabled && !look.startsWith('plain') && 'bg-outline border-0',
+  );
+  return (
+    <Tap disabled={disabled || waiting} style={[box, style]} {...rest}>
+      {icon && <Icon name={icon} size={20} colour={ink} />}
+      <Text variant="bodyBold" colour={ink} style={tw`shrink text-center`}>
+        {label}
+      </Text>
+    </Tap>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { useTheme } from '@/contexts/ThemeContext';
+import { Text, TEXT_STYLES } from './Text';
+
+export interface FieldProps extends TextInputProps {
+  label: string;
+  /** A live count, shown opposite the label. */
+  counter?: string;
+  error?: string;
+}
+
+export function Field({ label, counter, error, style, ...rest }: FieldProps): ReactElement {
+  const { tw, colours } = useTheme();
+  const { fontFamily, fontSize } = TEXT_STYLES.body;
+  const edge = error ? 'border-wrongEdge' : 'border-fieldEdge';
+  return (
+    <View style={tw`gap-1`}>
+      <View style={tw`flex-row flex-wrap justify-between gap-x-2`}>
+        <Text variant="captionBold" colour="soft">
+          {label}
+        </Text>
+        {counter !== undefined && (
+          <Text variant="captionBold" colour={error ? 'wrongInk' : 'soft'} testID="field-counter">
+            {counter}
+          </Text>
+        )}
+      </View>
+      <TextInput
+        aria-label={label}
+        placeholderTextColor={colours.soft}
+        style={[
+          tw`min-h-12 rounded-xl border bg-field px-4 py-3 text-ink ${edge}`,
+          { fontFamily, fontSize },
+          style,
+        ]}
+        {...rest}
+      />
+      {error !== undefined && (
+        <Text variant="small" colour="wrongInk" role="alert">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}

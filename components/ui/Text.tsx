@@ -1,0 +1,53 @@
+import { createContext, useContext, type ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeProps, type TextStyle } from 'react-native';
+import type { Colour } from '@/constants/palette';
+import { useTheme } from '@/contexts/ThemeContext';
+import { LOCALES } from '@/lib/i18n';
+import type { Language } from '@/types/content';
+
+const font = (fontFamily: string, fontSize: number, lineHeight: number): TextStyle => ({
+  fontFamily,
+  fontSize,
+  lineHeight,
+});
+
+export const TEXT_STYLES = {
+  score: font('Heading', 44, 56),
+  figure: font('Heading', 30, 38),
+  title: font('Heading', 24, 32),
+  header: font('Heading', 20, 28),
+  section: font('Heading', 16, 24),
+  body: font('Body', 16, 24),
+  bodyBold: font('BodyBold', 16, 24),
+  small: font('Body', 14, 20),
+  smallBold: font('BodyBold', 14, 20),
+  caption: font('Body', 12, 16),
+  captionBold: font('BodyBold', 12, 16),
+  overline: { ...font('BodyBold', 12, 16), letterSpacing: 0.6, textTransform: 'uppercase' },
+} satisfies Record<string, TextStyle>;
+
+export interface TextProps extends NativeProps {
+  variant?: keyof typeof TEXT_STYLES;
+  colour?: Colour;
+  /** Set on content whose language may differ from the interface's, for screen readers. */
+  language?: Language;
+}
+
+const InsideText = createContext(false);
+
+/** Nested in another Text, it inherits whatever it does not set. */
+export function Text({ variant, colour, language, style, ...rest }: TextProps): ReactElement {
+  const { colours } = useTheme();
+  const nested = useContext(InsideText);
+  const own = [
+    (variant || !nested) && TEXT_STYLES[variant ?? 'body'],
+    (colour || !nested) && { color: colours[colour ?? 'ink'] },
+    style,
+  ];
+  const spoken = language && { lang: language, accessibilityLanguage: LOCALES[language] };
+  return (
+    <InsideText value>
+      <NativeText style={own} {...spoken} {...rest} />
+    </InsideText>
+  );
+}

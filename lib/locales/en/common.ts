@@ -1,0 +1,48 @@
+export const common = {
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  tryAgain: 'Try again',
+  start: 'Start',
+  done: 'Done',
+  xp: '+%{xp} XP',
+  outOf: '%{part} of %{whole}',
+  level: 'Level %{level}',
+  toNextLevel: '%{xp} XP to level %{level}',
+  days: {
+    one: '%{count} day',
+    other: '%{count} days',
+  },
+  items: {
+    one: '%{count} item',
+    other: '%{count} items',
+  },
+  words: {
+    one: '%{count} word',
+    other: '%{count} words',
+  },
+  task: 'Task %{number}',
+  sessions: {
+    main: 'Main',
+    additional: 'Additional',
+    trial: 'Trial',
+  },
+  paper: {
+    main: '%{year} main paper',
+    additional: '%{year} additional paper',
+    trial: '%{year} trial paper',
+  },
+  sections: {
+    home: 'Home',
+    bank: 'Task bank',
+    flashcards: 'Flashcards',
+    progress: 'Progress',
+    mistakes: 'Mistake review',
+    papers: 'Official papers',
+    listening: 'Listening',
+    writing: 'Writing',
+    exam: 'Exam mode',
+    duel: 'Duel',
+    settings: 'Settings',
+  },
+};

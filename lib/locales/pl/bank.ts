@@ -1,0 +1,51 @@
+import type { bank as english } from '../en/bank';
+import type { InPolish } from '../types';
+
+export const bank: InPolish<typeof english> = {
+  byTask: 'Typy zadań',
+  bySkill: 'Umiejętności',
+  filters: {
+    source: 'Źródło',
+    year: 'Rok',
+    session: 'Termin',
+    all: 'Wszystkie',
+    original: 'Autorskie',
+    exam: 'Z arkuszy',
+    anyYear: 'Każdy rok',
+    anySession: 'Każdy termin',
+  },
+  openTasks: 'Zadania otwarte',
+  closedTasks: 'Zadania zamknięte',
+  tasks: {
+    '1': 'Słuchanie',
+    '2': 'Słuchanie',
+    '3': 'Słuchanie',
+    '4': 'Słuchanie',
+    '5': 'Reakcje językowe',
+    '6': 'Uzupełnianie dialogów',
+    '7': 'Krótkie teksty',
+    '8': 'Brakujące zdania',
+    '9': 'Dobieranie tekstów',
+    '10': 'Notatka po polsku',
+    '11': 'Wyrazy z ramki',
+    '12': 'Gramatyka w tekście',
+    '13': 'Parafrazy i tłumaczenia',
+  },
+  completion: 'Ukończono %{percent}%',
+  unfinished: 'W trakcie',
+  needBooklet: 'z arkuszem: %{count}',
+  nothingMatches: 'Żadne zadanie nie pasuje do tych filtrów.',
+  clearFilters: 'Wyczyść filtry',
+  wholePapers: 'Całe arkusze',
+  papersCaption: 'Wpisz odpowiedzi i sprawdź cały arkusz',
+  weakSpots: 'Słabe punkty',
+  weakSpotsEmpty:
+    'Na razie brak. Umiejętność pojawi się tutaj po co najmniej %{answers} odpowiedziach, jeśli często będą błędne.',
+  recentScore: 'Ostatnio dobrze: %{right} z %{answers}',
+  groups: {
+    grammar: 'Gramatyka',
+    vocabulary: 'Słownictwo',
+    functions: 'Funkcje językowe',
+    reading: 'Czytanie',
+  },
+};

@@ -1,0 +1,4 @@
+import type { exam as english } from '../en/exam';
+import type { InPolish } from '../types';
+
+export const exam: InPolish<typeof english> = {};

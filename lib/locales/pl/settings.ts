@@ -1,0 +1,4 @@
+import type { settings as english } from '../en/settings';
+import type { InPolish } from '../types';
+
+export const settings: InPolish<typeof english> = {};
