@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon, Tap, Text, type IconName } from '@/components/ui';
+import type { Colour } from '@/constants/palette';
+import { useTheme } from '@/contexts/ThemeContext';
+import { useText } from '@/hooks/useText';
+
+export type OptionState = 'idle' | 'picked' | 'right' | 'wrong';
+
+const LOOKS: Record<OptionState, { box: string; disc: string; ink: Colour; icon?: IconName }> = {
+  idle: { box: 'border-outline bg-card', disc: 'bg-quiet', ink: 'ink' },
+  picked: { box: 'border-pickedEdge bg-picked', disc: 'bg-pickedEdge', ink: 'onPastel' },
+  right: { box: 'border-rightEdge bg-right', disc: '', ink: 'rightInk', icon: 'checkmark-circle' },
+  wrong: { box: 'border-wrongEdge bg-wrong', disc: '', ink: 'wrongInk', icon: 'close-circle' },
+};
+
+interface OptionProps {
+  letter: string;
+  /** Empty on an answer sheet. */
+  text: string;
+  state: OptionState;
+  chosen: boolean;
+  locked: boolean;
+  /** A chip shares its line with others; a row has one to itself. */
+  chip: boolean;
+  /** Such as the gap that already holds it. */
+  note?: string;
+  onPress: () => void;
+}
+
+export function Option(props: OptionProps): ReactElement {
+  const { letter, text, state, chosen, locked, chip, note, onPress } = props;
+  const { tw } = useTheme();
+  const t = useText();
+  const { box, disc, ink, icon } = LOOKS[state];
+  const verdict = icon && t(state === 'right' ? 'player.rightAnswer' : 'player.verdicts.wrong');
+  const shape = chip ? 'max-w-full grow gap-2 px-2' : 'min-h-13 gap-3 px-3';
+  return (
+    <Tap
+      role="radio"
+      aria-checked={chosen}
+      aria-label={[`${letter}. ${text}`.trim(), note, verdict].filter(Boolean).join(', ')}
+      testID={`option-${letter}`}
+      disabled={locked}
+      onPress={onPress}
+      style={tw.style(
+        'flex-row items-center rounded-xl border-2 py-1.5',
+        box,
+        shape,
+        !text && 'justify-center gap-0 px-0',
+      )}
+    >
+      <View style={tw`min-h-7 min-w-7 items-center justify-center rounded-full ${disc}`}>
+        <Text variant="smallBold" colour={ink}>
+          {letter}
+        </Text>
+      </View>
+      {text !== '' && (
+        <Text language="en" style={tw`shrink grow`}>
+          {text}
+        </Text>
+      )}
+      {note !== undefined && (
+        <Text variant="captionBold" colour="quietInk">
+          {note}
+        </Text>
+      )}
+      {icon && <Icon name={icon} colour={ink} size={text ? 24 : 16} />}
+    </Tap>
+  );
+}

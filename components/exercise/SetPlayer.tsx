@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react';
+import { Button, Screen, StepHeader } from '@/components/ui';
+import { useTheme } from '@/contexts/ThemeContext';
+import type { PracticeSet, Step } from '@/domain/rows/practice-set';
+import { idsOf, isSettled, writeDraft } from '@/domain/sets/play';
+import { useHeldRewards } from '@/hooks/useHeldRewards';
+import { useStep } from '@/hooks/useStep';
+import { useLanguage, useText } from '@/hooks/useText';
+import { scopeName } from '@/lib/labels';
+import { commit } from '@/store/progress-store';
+import { findSimilar, goOnTo, putOffInSet } from '@/store/set-actions';
+import type { Exercise } from '@/types/content';
+import { ExerciseView } from './ExerciseView';
+import { PlayerFooter } from './PlayerFooter';
+import { StepFeedback } from './StepFeedback';
+import { StepPills } from './StepPills';
+
+interface SetPlayerProps {
+  setKey: string;
+  set: PracticeSet;
+  step: Step;
+  exercises: [Exercise, ...Exercise[]];
+  onEnd: () => void;
+}
+
+export function SetPlayer({ setKey, set, step, exercises, onEnd }: SetPlayerProps): ReactElement {
+  const { tw } = useTheme();
+  const t = useText();
+  const language = useLanguage();
+  const { active, marked, allSettled, main, ...actions } = useStep(setKey, set, exercises, onEnd);
+  const ids = idsOf(set.steps);
+  const done = ids.filter((id) => isSettled(set, id)).length;
+  const unanswered = step.ids.filter((id) => !set.results[id]);
+  useHeldRewards(unanswered.length < step.ids.length);
+
+  const reshuffled = step.mode === 'review' || set.scope.kind === 'misses';
+  const needsMore = active.needsBooklet || active.form.startsWith('listening');
+  const canPutOff = step.mode === 'review' && needsMore && unanswered.length > 0;
+
+  const feedbackOn = (exercise: Exercise): ReactElement | undefined => {
+    const result = set.results[exercise.id];
+    const similar = allSettled && result?.outcome !== 'right' && findSimilar(set, exercise);
+    return (
+      result && (
+        <StepFeedback
+          key={exercise.id}
+          exercise={exercise}
+          result={result}
+          onJudge={(meansSame) => actions.judge(exercise, meansSame)}
+          onSimilar={similar ? () => goOnTo(setKey, similar) : undefined}
+        />
+      )
+    );
+  };
+
+  return (
+    <Screen
+      fixed
+      testID="player"
+      header={
+        <StepHeader
+          title={scopeName(set.scope, language)}
+          position={ids.indexOf(active.id) + 1}
+          total={ids.length}
+          done={done}
+          trailing={
+            <Button
+              look="plain"
+              label={t('player.finishShort')}
+              aria-label={t('player.finish')}
+              style={tw`px-1`}
+              onPress={onEnd}
+            />
+          }
+        />
+      }
+      footer={
+        <PlayerFooter
+          main={main}
+          moment={`${active.id} ${main.kind} ${done}`}
+          onGiveUp={actions.giveUp}
+        />
+      }
+    >
+      <ExerciseView
+        key={active.passageId ?? active.id}
+        exercises={exercises}
+        active={active}
+        answers={set}
+        shuffleSeed={reshuffled ? set.seed : undefined}
+        lead={
+          <>
+            <StepPills set={set} step={step} exercise={active} />
+            {canPutOff && (
+              <Button
+                look="plain"
+                icon="time-outline"
+                label={t('player.putOff')}
+                style={tw`self-start px-0`}
+                onPress={() => putOffInSet(setKey, unanswered)}
+              />
+            )}
+          </>
+        }
+        feedback={marked.length > 0 && marked.map(feedbackOn)}
+        onActivate={actions.activate}
+        onAnswer={(id, answer) => commit(writeDraft(setKey, id, answer))}
+        onSubmit={actions.check}
+      />
+    </Screen>
+  );
+}

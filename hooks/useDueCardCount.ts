@@ -1,0 +1,3 @@
+export function useDueCardCount(): number {
+  return 0;
+}
