@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import { z } from 'zod';
 
-import { readJson } from '../read-text';
+import { readChecked } from '../content/read-checked';
 
 const CATALOGUE_DIR = join(__dirname, '..', '..', 'content', 'official');
 
@@ -89,13 +89,13 @@ export function loadCatalogue(): PaperKey[] {
   return readdirSync(CATALOGUE_DIR)
     .filter((name) => name.endsWith('.json'))
     .sort()
-    .map((name) => paperKeySchema.parse(readJson(join(CATALOGUE_DIR, name))));
+    .map((name) => readChecked(join(CATALOGUE_DIR, name), paperKeySchema));
 }
 
 /** A paper's notes by item label. */
 export function loadNotes(paperId: string): Record<string, ItemNote> {
   const file = join(CATALOGUE_DIR, 'notes', `${paperId}.json`);
-  return existsSync(file) ? z.record(z.string(), noteSchema).parse(readJson(file)) : {};
+  return existsSync(file) ? readChecked(file, z.record(z.string(), noteSchema)) : {};
 }
 
 export function exerciseId(paperId: string, label: string): string {

@@ -11,7 +11,7 @@ import { join, resolve } from 'node:path';
 
 import { z } from 'zod';
 
-import { readJson } from '../read-text';
+import { FileFault, readJson } from '../read-text';
 import { paperKeySchema } from './catalogue';
 
 const SUFFIX = '.pack.json';
@@ -65,7 +65,7 @@ export function readPack(packDir: string): PackedPaper[] {
     try {
       return packedPaperSchema.parse(readJson(file));
     } catch (cause) {
-      throw new Error(`${file} is damaged. Run "npm run papers -- --clear" and import again.`, {
+      throw new FileFault(`${file} is damaged. Run "npm run papers -- --clear" and import again.`, {
         cause,
       });
     }
