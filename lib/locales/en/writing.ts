@@ -1,1 +1,60 @@
-export const writing = {};
+export const writing = {
+  original: 'Original topic',
+  restated: 'Topic of the %{year} exam, restated in our own words',
+  instruction:
+    'Write %{minWords}–%{maxWords} words in English and develop all three points. Sign as XYZ.',
+  fieldLabel: 'Your essay',
+  fit: {
+    short: 'aim for %{minWords}–%{maxWords}',
+    within: 'within %{minWords}–%{maxWords}',
+    long: 'over %{minWords}–%{maxWords}',
+  },
+  atLimit: 'An essay stops at 10,000 characters.',
+  empty: 'Pick a topic to start writing.',
+  yourEssays: 'Your essays',
+  examTopics: 'Exam topics',
+  examTopicsNote: 'Real topics, restated in our own words.',
+  originalTopics: 'Original topics',
+  examYear: '%{year} exam',
+  draft: 'Draft',
+  unsavedEdits: 'Unsaved changes',
+  checklistTitle: 'Check your essay',
+  checklistReward: 'Tick every point and save to earn %{xp} XP.',
+  checklistRewarded: 'This essay has already earned its XP.',
+  checklist: {
+    covered: 'I have covered all 3 points.',
+    developed: 'Each point has a detail, a reason or an example.',
+    length: 'The word count is in range.',
+    form: 'It opens and ends like an e-mail or a post.',
+    linked: 'Words such as “because”, “but” and “then” link my ideas.',
+    varied: 'I use varied words, not only “good” and “nice”.',
+    grammar: 'I have checked tenses and word order.',
+    spelling: 'I have checked spelling and capital letters.',
+  },
+  save: 'Save',
+  saved: 'Essay saved',
+  refusals: {
+    blank: 'Write something before you save.',
+    essaysFull:
+      'There is no room for more essays. Delete an old one, then save again. This text is kept as a draft.',
+    draftsFull:
+      'There is no room for more drafts, so your latest changes are not kept. Save this essay, or discard other drafts.',
+  },
+  leave: {
+    title: 'Leave without saving?',
+    message: 'There was no room to keep your latest changes as a draft.',
+    confirm: 'Leave',
+  },
+  delete: {
+    action: 'Delete essay',
+    title: 'Delete this essay?',
+    message: 'You cannot undo this. Any XP that it earned stays.',
+    confirm: 'Delete',
+  },
+  discard: {
+    action: 'Discard draft',
+    title: 'Discard this draft?',
+    message: 'Whatever you have not saved will be lost.',
+    confirm: 'Discard',
+  },
+};
