@@ -29,6 +29,7 @@ export function checkReading({ form, letters }: TaskKey, { wording, passage }: R
   refuse(all, (line) => leadingLetter(line) ?? TASK_HEADING.test(line), 'part of another item');
   refuse(letters ? all : rest, (line) => line.includes('__'), 'a gap that the key lacks');
   refuse(all, (line) => /\uFFFD|â€|Ĺ[‚›Ľ„]|Ä[…™‡]/.test(line), 'unreadable characters');
+  refuse(prompt, (line) => line.includes(' *'), 'a footnote');
   if (form !== 'polish-gaps') {
     const english = form === 'situation' ? rest : all;
     // A footnote glosses a hard word in Polish.

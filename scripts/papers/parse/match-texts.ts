@@ -16,11 +16,17 @@ function isHeading(line: string): boolean {
   return isCapitals(line) || (wordsOf(line).length <= MAX_HEADING_WORDS && !/[.,]/.test(line));
 }
 
+/** A heading in capitals, or an author's name. */
+function isTitle(line = ''): boolean {
+  return isCapitals(line) || /^\p{L}+$/u.test(line);
+}
+
 /** A letter printed beside the middle of its text leaves the text above it unfinished. */
 function checkText(lines: string[]): void {
   expectOpening(lines);
   const last = lines.at(-1) ?? '';
-  const breaksOff = /(,|\s[\p{L}']+)$/u.test(last) && !isHeading(last);
+  const isProse = wordsOf(last).length > MAX_HEADING_WORDS || /[.?!] /.test(last);
+  const breaksOff = last.endsWith(',') || (isProse && /\s[\p{L}']+$/u.test(last));
   if (breaksOff) throw new Unreadable(`a text breaks off at ${quote(last)}; ${MISPLACED}`);
   if (wordsOf(lines.join(' ')).length < MIN_TEXT_WORDS) {
     throw new Unreadable('the file lacks one of its texts');
@@ -41,13 +47,12 @@ function readTexts(lines: string[], letters = ''): { title?: string; sections: P
     checkText(own);
     return paragraphsOf(own);
   });
-  const strandedTitle = texts.slice(0, -1).find((own) => /^[\p{Lu} ']+$/u.test(own.at(-1) ?? ''));
-  if (strandedTitle) throw new Unreadable(MISPLACED);
+  // Unless the last text is signed in the same way, a title at a text's end is the next text's.
+  const endsOnTitle = texts.map((own) => isTitle(own.at(-1)) && !endsSentence(own.at(-1) ?? ''));
+  const isStranded = texts.slice(1).some(([first], at) => endsOnTitle[at] && !isTitle(first));
+  if (isStranded && !endsOnTitle.at(-1)) throw new Unreadable(MISPLACED);
 
-  // A heading or an author's name counts as a title only if every text has one.
-  const areTitled = texts.every(
-    ([first = '', ...rest]) => rest.length > 0 && (isCapitals(first) || /^\p{L}+$/u.test(first)),
-  );
+  const areTitled = texts.every(([first, ...rest]) => rest.length > 0 && isTitle(first));
   const sections = texts.map((paragraphs) =>
     areTitled
       ? { title: paragraphs[0], text: paragraphs.slice(1).join('\n') }
@@ -57,7 +62,8 @@ function readTexts(lines: string[], letters = ''): { title?: string; sections: P
 }
 
 export function readMatchTexts(task: PrintedTask, item: ItemKey): Reading {
-  const { credit, rest: lines } = takeCredit(task.lines);
+  const { credit, rest } = takeCredit(task.lines);
+  const lines = rest.map((line) => line.replace(/^(?:Tekst )?([A-H])\.?$/, '$1.'));
   const questions = task.key.items.map(({ label }) => joinLines(itemLines(lines, label)));
   const unfinished = questions.find((question) => !endsSentence(question));
   if (unfinished !== undefined) throw new Unreadable(`a question breaks off: ${quote(unfinished)}`);

@@ -1,5 +1,5 @@
 import { quote, Unreadable } from './printed-task';
-import { endsSentence, joinLines, startsLowercase } from './prose';
+import { endsSentence, isAddress, joinLines, startsLowercase } from './prose';
 
 /** A shorter line had room for another word, so it has not wrapped. */
 const LONG_LINE = 60;
@@ -16,7 +16,7 @@ export function leadingLetter(line: string): string | undefined {
 }
 
 function continuesOption(line: string, next: string): boolean {
-  if (endsSentence(line) || leadingLetter(next)) return false;
+  if (endsSentence(line) || leadingLetter(next) || isAddress(next)) return false;
   if (startsLowercase(next)) return line.length >= NARROW_COLUMN;
   return line.length >= LONG_LINE && endsSentence(next);
 }
@@ -66,5 +66,9 @@ export function readOptions(printed: string[], letters = ''): OptionList {
   if (extra) throw new Unreadable(`it has more options than the key's ${letters}`);
 
   checkOptions(options);
+  const hasWrapped = !leadingLetter(lines[at - 1] ?? '');
+  if (hasWrapped && options.findIndex(endsSentence) === options.length - 1) {
+    throw new Unreadable('it is unclear where its last option ends');
+  }
   return { before: lines.slice(0, start), options, after: lines.slice(at) };
 }

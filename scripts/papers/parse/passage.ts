@@ -2,7 +2,7 @@ import type { ItemKey } from '../catalogue';
 import { paragraphsOf } from './paragraphs';
 import { BLANK, everyMatch, LABEL, quote, Unreadable } from './printed-task';
 import type { PassageText, PrintedTask, Reading } from './printed-task';
-import { isAddress, isCapitals, joinLines, startsLowercase } from './prose';
+import { isAddress, isCapitals, startsLowercase } from './prose';
 
 const CREDIT = /^(Na podstawie|Źródło|Adapted from):/i;
 const GAP = new RegExp(`(?:${LABEL.source}\\s*)?${BLANK.source}`);
@@ -17,10 +17,11 @@ export function takeCredit(lines: string[]): { credit?: string; rest: string[] }
   const rest: string[] = [];
   let isOpen = false;
   for (const line of lines) {
-    const isCredit: boolean = isOpen || CREDIT.test(line);
-    if (isOpen) credits.push(joinLines([credits.pop() ?? '', line]));
+    const continues: boolean = isOpen && isAddress(line);
+    const isCredit: boolean = continues || CREDIT.test(line);
+    if (continues) credits.push(`${credits.pop()} ${line}`);
     else (isCredit ? credits : rest).push(line);
-    isOpen = isCredit && /[;,:]$/.test(line) && line.length > 60;
+    isOpen = isCredit && /[;,:]$/.test(line);
   }
   return { credit: credits.join('\n') || undefined, rest };
 }

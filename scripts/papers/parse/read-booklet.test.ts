@@ -72,6 +72,7 @@ it.each([
   ['straight apostrophes', /’/g, "'"],
   ['a footer inside a sentence', 'in our\n', 'in our\nStrona 4 z 8\tOJAP-100-9912\n'],
   ['options under one another', / ([BC]\. (built|have|a few|much|try))/g, '\n$1'],
+  ['texts headed in full', /^([ABC])\.$/gm, 'Tekst $1'],
   ['a key word beside its sentence', '\nHEAVY', '\tHEAVY'],
   [
     'numbers above the dialogues',
@@ -103,12 +104,25 @@ it.each([
   ['a letter below its title', 'B.\nBREAD CLUB\n', 'BREAD CLUB\nB.\n', '9.1 9.2 9.3 9.4'],
   ['a lost opening', 'Which club\n', '', '9.1 9.2 9.3 9.4'],
   ['a text left in a picture', /away! Our[^]*?mug\./, 'away!', '10.1 10.2'],
+  ['a footnote', 'a drink?\n', 'a drink?\n* Mug – kubek.\n', '9.4'],
   ['speech bubbles', /^[XY]: /gm, '', '6.1 6.2'],
   ['another given word', '(know)', '(think)', '6.2'],
   ['another word limit', /trzy( wyrazy.\n13)/, 'cztery$1', '13.1 13.2'],
   ['a garbled encoding', 'Sąsiadka', 'SÄ…siadka', '5.2'],
 ])('holds back just what %s spoils', (_, from, to, labels) => {
   expect(heldIn(edited(from, to))).toBe(labels);
+});
+
+it('shows what is said between the neighbouring gaps of one long conversation', () => {
+  const { wording } = read(edited('Uzupełnij dialogi', 'Uzupełnij rozmowę'));
+  const turns = (label: string) =>
+    wording[label]?.prompt.split('\n').map((turn) => turn.slice(0, 7));
+  expect(turns('6.1')).toEqual(['X: ___ ', "Y: It's", 'X: When']);
+  expect(turns('6.2')).toEqual(["Y: It's", 'X: When', 'Y: Sorr']);
+});
+
+it('holds back dialogues that could be divided in two ways', () => {
+  expect(heldIn(edited('X: When', 'X: Thanks.\nY: Goodbye.\nX: When'))).toBe('6.1 6.2');
 });
 
 it('holds back text in columns until it has been checked', () => {
