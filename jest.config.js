@@ -1,3 +1,6 @@
+// The tests' dates are those of a pupil in Poland, on any machine.
+process.env.TZ = 'Europe/Warsaw';
+
 const shared = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist'],
@@ -9,8 +12,8 @@ module.exports = {
     {
       ...shared,
       displayName: 'node',
-      testEnvironment: 'node',
-      testMatch: ['<rootDir>/{domain,scripts,plugins}/**/*.test.ts'],
+      testEnvironment: '<rootDir>/test-support/zone-environment.js',
+      testMatch: ['<rootDir>/{domain,scripts,plugins,services/storage}/**/*.test.ts'],
       transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['expo/internal/babel-preset'] }] },
       setupFiles: ['<rootDir>/test-support/seed.ts'],
     },
@@ -21,6 +24,7 @@ module.exports = {
       testMatch: [
         '<rootDir>/{components,constants,content,hooks,lib,screens,services,store,widget}/**/*.test.{ts,tsx}',
       ],
+      testPathIgnorePatterns: ['<rootDir>/services/storage/'],
       globalSetup: '<rootDir>/scripts/compile-content.js',
       setupFiles: ['<rootDir>/test-support/seed.ts', '<rootDir>/test-support/native-mocks.ts'],
     },
