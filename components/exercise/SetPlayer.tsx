@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { RecordingPlayer } from '@/components/listening/RecordingPlayer';
 import { Button, Screen, StepHeader } from '@/components/ui';
+import { findRecording } from '@/content/papers';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { PracticeSet, Step } from '@/domain/rows/practice-set';
 import { idsOf, isSettled, writeDraft } from '@/domain/sets/play';
@@ -35,6 +37,7 @@ export function SetPlayer({ setKey, set, step, exercises, onEnd }: SetPlayerProp
 
   const reshuffled = step.mode === 'review' || set.scope.kind === 'misses';
   const needsMore = active.needsBooklet || active.form.startsWith('listening');
+  const recording = findRecording(active.audioId);
   const canPutOff = step.mode === 'review' && needsMore && unanswered.length > 0;
 
   const feedbackOn = (exercise: Exercise): ReactElement | undefined => {
@@ -91,6 +94,7 @@ export function SetPlayer({ setKey, set, step, exercises, onEnd }: SetPlayerProp
         lead={
           <>
             <StepPills set={set} step={step} exercise={active} />
+            {recording && <RecordingPlayer recording={recording} task={active.taskType} />}
             {canPutOff && (
               <Button
                 look="plain"

@@ -1,1 +1,31 @@
-export const listening = {};
+export const listening = {
+  intro: "The exam's own recordings, streamed from the board's server.",
+  recording: 'Recording, tasks 1–4',
+  minutes: '%{minutes} min',
+  availability: {
+    stream: 'Stream',
+    downloading: 'Downloading',
+    saved: 'Saved on the phone',
+  },
+  noBooklet: 'Works without the booklet',
+  needsBooklet: 'Needs the booklet',
+  missing: 'No recording is known for: %{papers}.',
+  play: 'Play',
+  pause: 'Pause',
+  back: 'Back %{seconds} seconds',
+  forward: 'Forward %{seconds} seconds',
+  progress: 'Position in the recording',
+  loading: 'Loading…',
+  jump: 'Jump to a task',
+  cue: 'Task %{number}',
+  playsLeft: 'Plays left: %{plays}',
+  offline: 'Recording needs internet',
+  unavailable: 'Recording unavailable, try later',
+  questions: 'Questions',
+  sources: {
+    original: 'Our questions',
+    exam: 'Exam items',
+  },
+  original: 'Original',
+  originalNote: 'Written for this app on the real recording. These are not the exam’s questions.',
+};

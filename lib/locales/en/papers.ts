@@ -1,1 +1,36 @@
-export const papers = {};
+export const papers = {
+  intro: 'Done a printed paper? Copy your answers onto its sheet and have them marked.',
+  keys: {
+    one: 'Key to %{count} item',
+    other: 'Keys to %{count} items',
+  },
+  wording: 'Wording: %{part} of %{whole}',
+  noWording: 'Needs the booklet',
+  recording: 'Recording',
+  noRecording: 'No recording',
+  missing:
+    'Not here yet: %{missing} of the %{all} papers of 2017–2026, from trial and additional sessions.',
+  howTo: 'Version %{version}, tasks 1–13. Fill in what you have done: blank items are not marked.',
+  version: 'The keys fit version %{version} only. Check the cover of your booklet.',
+  toRecording: 'Listen to the recording',
+  pages: {
+    one: 'page %{pages}',
+    other: 'pages %{pages}',
+  },
+  item: 'Item %{label}',
+  twoBlanks: 'Item %{label} (both blanks)',
+  mark: 'Mark my answers',
+  markCount: 'Mark my answers (%{filled})',
+  notMarked: 'Not marked until you fix the answer: %{labels}',
+  score: 'Your score',
+  allMarked: 'Every item is marked.',
+  stillOpen: 'Items still open, and not counted: %{open} of %{total}.',
+  toJudge: 'Answers for you to compare with the key: %{undecided}',
+  goToJudge: 'Compare now',
+  byTask: 'Score by task',
+  taskScore: 'Task %{number}: %{right} of %{marked} right',
+  taskOpen: 'Task %{number}: not marked',
+  afresh: 'Start afresh',
+  afreshTitle: 'Start this sheet afresh?',
+  afreshMessage: 'Its answers and marks are wiped. Your XP and your mistakes to review stay.',
+};

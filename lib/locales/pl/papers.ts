@@ -1,4 +1,40 @@
 import type { papers as english } from '../en/papers';
 import type { InPolish } from '../types';
 
-export const papers: InPolish<typeof english> = {};
+export const papers: InPolish<typeof english> = {
+  intro: 'Masz rozwiązany arkusz? Przepisz odpowiedzi na kartę, a aplikacja je sprawdzi.',
+  keys: {
+    one: 'Klucz do %{count} zadania',
+    few: 'Klucz do %{count} zadań',
+    other: 'Klucz do %{count} zadań',
+  },
+  wording: 'Treść: %{part} z %{whole}',
+  noWording: 'Potrzebny arkusz',
+  recording: 'Nagranie',
+  noRecording: 'Bez nagrania',
+  missing: 'Brakuje jeszcze %{missing} z %{all} arkuszy z lat 2017–2026: próbnych i dodatkowych.',
+  howTo: 'Wersja %{version}, zadania 1–13. Wpisz to, co masz: pustych pól nie sprawdzamy.',
+  version: 'Klucz pasuje tylko do wersji %{version}. Sprawdź okładkę swojego arkusza.',
+  toRecording: 'Posłuchaj nagrania',
+  pages: {
+    one: 'strona %{pages}',
+    few: 'strony %{pages}',
+    other: 'strony %{pages}',
+  },
+  item: 'Zadanie %{label}',
+  twoBlanks: 'Zadanie %{label} (obie luki)',
+  mark: 'Sprawdź odpowiedzi',
+  markCount: 'Sprawdź odpowiedzi (%{filled})',
+  notMarked: 'Sprawdzimy dopiero po poprawce: %{labels}',
+  score: 'Twój wynik',
+  allMarked: 'Wszystkie zadania są sprawdzone.',
+  stillOpen: 'Bez odpowiedzi, poza wynikiem: %{open} z %{total}.',
+  toJudge: 'Odpowiedzi do porównania z kluczem: %{undecided}',
+  goToJudge: 'Porównaj teraz',
+  byTask: 'Wynik według zadań',
+  taskScore: 'Zadanie %{number}: dobrze %{right} z %{marked}',
+  taskOpen: 'Zadanie %{number}: niesprawdzone',
+  afresh: 'Zacznij od nowa',
+  afreshTitle: 'Zacząć tę kartę od nowa?',
+  afreshMessage: 'Odpowiedzi i oceny z karty znikną. XP i błędy do powtórki zostają.',
+};
