@@ -10,6 +10,7 @@ import { knownLabels } from './rules/known-labels';
 import { letterBalance } from './rules/letter-balance';
 import { longestOption } from './rules/longest-option';
 import { markup } from './rules/markup';
+import { mockPapers } from './rules/mock-papers';
 import { nearDuplicate } from './rules/near-duplicate';
 import { negativeQuestion } from './rules/negative-question';
 import { oneGap } from './rules/one-gap';
@@ -52,6 +53,7 @@ export const RULES: Record<string, Rule> = {
   coverage,
   'flashcard-deck': flashcardDeck,
   'flashcard-example': flashcardExample,
+  'mock-papers': mockPapers,
 };
 
 export function describeFault({ path, id, message }: Fault): string {

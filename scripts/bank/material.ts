@@ -3,6 +3,7 @@ import { join, resolve } from 'node:path';
 import type {
   Exercise,
   Flashcard,
+  MockPaper,
   Passage,
   RuleCard,
   Skill,
@@ -14,6 +15,7 @@ import { FileFault } from '../read-text';
 import { loadDictionaries, type Dictionaries } from './dictionaries';
 import { BANK_FOLDER, readBank } from './read-bank';
 import { FLASHCARDS_FOLDER, readFlashcards } from './read-flashcards';
+import { MOCK_PAPERS_FILE, readMockPapers } from './read-mock-papers';
 import { readRuleCards, readSkills, readThemes, RULE_CARDS_FILE } from './read-syllabus';
 import { readTopics, TOPICS_FILE } from './read-topics';
 import { NOTHING_RELEASED, readReleased, RELEASED_FILE, type Released } from './released';
@@ -29,6 +31,7 @@ export interface Material {
   officialItems: Filed<Exercise>[];
   flashcards: Filed<Flashcard>[];
   topics: Filed<WritingTopic>[];
+  mockPapers: Filed<MockPaper>[];
   ruleCards: RuleCard[];
   skills: Skill[];
   themes: Theme[];
@@ -77,6 +80,10 @@ export async function readMaterial(
     topics: (besideBank(TOPICS_FILE, readTopics) ?? []).map((topic) => ({
       ...topic,
       path: TOPICS_FILE,
+    })),
+    mockPapers: (besideBank(MOCK_PAPERS_FILE, readMockPapers) ?? []).map((paper) => ({
+      ...paper,
+      path: MOCK_PAPERS_FILE,
     })),
     ruleCards: besideBank(RULE_CARDS_FILE, readRuleCards) ?? [],
     released: attempt(RELEASED_FILE, readReleased) ?? NOTHING_RELEASED,

@@ -2,6 +2,7 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { packEntries } from '@/content/entry-list';
 import { readFlashcards } from '../bank/read-flashcards';
+import { readMockPapers } from '../bank/read-mock-papers';
 import { readRuleCards, readSkills, readThemes } from '../bank/read-syllabus';
 import { readTopics } from '../bank/read-topics';
 import { FileFault } from '../read-text';
@@ -26,6 +27,7 @@ function compile(): Record<string, unknown> {
     flashcards,
     'card-ids': flashcards.map((card) => card.id),
     topics: readTopics(),
+    'mock-papers': readMockPapers(),
   };
 }
 
