@@ -5,10 +5,11 @@ import { CARD } from './Card';
 import { Icon } from './Icon';
 import { Row } from './Row';
 import { Tap, type TapProps } from './Tap';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
 
 interface ListRowProps extends Pick<TapProps, 'onPress' | 'testID'> {
   title: string;
+  titleLanguage?: TextProps['language'];
   caption?: string;
   leading?: ReactNode;
   /** In place of the chevron. */
@@ -17,13 +18,15 @@ interface ListRowProps extends Pick<TapProps, 'onPress' | 'testID'> {
 
 /** Its children, such as pills, go under the caption. */
 export function ListRow(props: PropsWithChildren<ListRowProps>): ReactElement {
-  const { title, caption, leading, trailing, children, ...rest } = props;
+  const { title, titleLanguage, caption, leading, trailing, children, ...rest } = props;
   const { tw } = useTheme();
   return (
     <Tap style={tw`${CARD} flex-row items-center gap-3 p-3`} {...rest}>
       {leading}
       <View style={tw`flex-1 gap-0.5`}>
-        <Text variant="bodyBold">{title}</Text>
+        <Text variant="bodyBold" language={titleLanguage}>
+          {title}
+        </Text>
         {caption !== undefined && (
           <Text variant="small" colour="soft">
             {caption}

@@ -34,7 +34,7 @@ export function EssayField({ topic, text, error, onChange }: EssayFieldProps): R
       error={error ?? (text.length >= MAX_ESSAY_LENGTH ? t('writing.atLimit') : undefined)}
       maxLength={MAX_ESSAY_LENGTH}
       textAlignVertical="top"
-      // A long essay scrolls inside the field, so that the count stays in view above the keyboard.
+      // A long essay scrolls inside the field, so that it does not push the count far away.
       style={tw`max-h-72 min-h-56 rounded-2xl`}
       value={text}
       onChangeText={onChange}

@@ -12,6 +12,7 @@ export const writing = {
   atLimit: 'An essay stops at 10,000 characters.',
   empty: 'Pick a topic to start writing.',
   yourEssays: 'Your essays',
+  showAll: 'Show all (%{count})',
   examTopics: 'Exam topics',
   examTopicsNote: 'Real topics, restated in our own words.',
   originalTopics: 'Original topics',
@@ -20,6 +21,7 @@ export const writing = {
   unsavedEdits: 'Unsaved changes',
   checklistTitle: 'Check your essay',
   checklistReward: 'Tick every point and save to earn %{xp} XP.',
+  savedUnticked: 'Tick the whole checklist and save again to earn %{xp} XP.',
   checklistRewarded: 'This essay has already earned its XP.',
   checklist: {
     covered: 'I have covered all 3 points.',
@@ -31,12 +33,12 @@ export const writing = {
     grammar: 'I have checked tenses and word order.',
     spelling: 'I have checked spelling and capital letters.',
   },
+  draftKept: 'Your draft is kept, even if you close the app.',
   save: 'Save',
   saved: 'Essay saved',
   refusals: {
     blank: 'Write something before you save.',
-    essaysFull:
-      'There is no room for more essays. Delete an old one, then save again. This text is kept as a draft.',
+    essaysFull: 'There is no room for more essays. Delete an old one, then save again.',
     draftsFull:
       'There is no room for more drafts, so your latest changes are not kept. Save this essay, or discard other drafts.',
   },

@@ -5,7 +5,7 @@ export const writing: InPolish<typeof english> = {
   original: 'Temat autorski',
   restated: 'Temat z egzaminu %{year}, opisany naszymi słowami',
   instruction:
-    'Napisz po angielsku %{minWords}–%{maxWords} słów i rozwiń wszystkie trzy punkty. Zamiast imienia wstaw XYZ.',
+    'Napisz po angielsku %{minWords}–%{maxWords} wyrazów i rozwiń wszystkie trzy punkty. Zamiast imienia wstaw XYZ.',
   fieldLabel: 'Twoja praca',
   fit: {
     short: 'cel: %{minWords}–%{maxWords}',
@@ -15,6 +15,7 @@ export const writing: InPolish<typeof english> = {
   atLimit: 'Praca może mieć najwyżej 10 000 znaków.',
   empty: 'Wybierz temat, aby zacząć pisać.',
   yourEssays: 'Twoje prace',
+  showAll: 'Pokaż wszystkie (%{count})',
   examTopics: 'Tematy z egzaminów',
   examTopicsNote: 'Prawdziwe tematy, opisane naszymi słowami.',
   originalTopics: 'Tematy autorskie',
@@ -23,23 +24,24 @@ export const writing: InPolish<typeof english> = {
   unsavedEdits: 'Niezapisane zmiany',
   checklistTitle: 'Sprawdź swoją pracę',
   checklistReward: 'Zaznacz wszystkie punkty i zapisz pracę, aby zdobyć %{xp} XP.',
+  savedUnticked: 'Zaznacz całą listę i zapisz ponownie, aby zdobyć %{xp} XP.',
   checklistRewarded: 'XP za tę pracę już masz.',
   checklist: {
     covered: 'Piszę o każdym z 3 punktów.',
     developed: 'Przy każdym punkcie jest szczegół, powód lub przykład.',
-    length: 'Liczba słów mieści się w limicie.',
+    length: 'Liczba wyrazów mieści się w limicie.',
     form: 'Początek i zakończenie pasują do e-maila lub wpisu.',
     linked: 'Łączę myśli słowami takimi jak „because”, „but” i „then”.',
     varied: 'Używam różnych słów, nie tylko „good” i „nice”.',
     grammar: 'Czasy i szyk zdań są sprawdzone.',
     spelling: 'Pisownia i wielkie litery są sprawdzone.',
   },
+  draftKept: 'Szkic zostanie, nawet gdy zamkniesz aplikację.',
   save: 'Zapisz',
   saved: 'Praca zapisana',
   refusals: {
     blank: 'Najpierw coś napisz.',
-    essaysFull:
-      'Nie ma miejsca na kolejne prace. Usuń którąś ze starych i zapisz ponownie. Ten tekst zostaje jako szkic.',
+    essaysFull: 'Nie ma miejsca na kolejne prace. Usuń którąś ze starych i zapisz ponownie.',
     draftsFull:
       'Nie ma miejsca na kolejne szkice, więc ostatnie zmiany nie są zachowane. Zapisz tę pracę albo odrzuć inne szkice.',
   },
