@@ -1,1 +1,26 @@
-export const flashcards = {};
+export const flashcards = {
+  all: 'All categories',
+  categories: 'Categories',
+  due: {
+    one: '%{count} card due today',
+    other: '%{count} cards due today',
+  },
+  dueShort: '%{count} due',
+  sessionNote: 'Up to %{size} at a time. Cards you have begun come before new ones.',
+  noneDue: 'No cards due',
+  nextDue: 'The next cards are due on %{date}.',
+  backOn: 'Due %{date}',
+  boxesNote: 'A card you know moves up a box and rests for longer: 1, 3, 7, then 14 days.',
+  box: 'Box %{box}',
+  boxShort: 'Box %{box}',
+  new: 'New',
+  tapToFlip: 'Think of the meaning, then tap the card.',
+  flip: 'Flip the card',
+  known: 'Known',
+  unknown: 'Unknown',
+  score: '%{known} of %{total} known',
+  keepGoing: 'Words take a few tries',
+  left: 'Still due today: %{count}',
+  toLearn: 'In box 1, to learn again',
+  more: 'More cards',
+};
