@@ -1,17 +1,13 @@
-import { number, shape, text } from './shape';
+import { number, shape } from './shape';
 
-/** By its uuid. */
+/** By its uuid. The nicknames stay in memory, so not even a kill can leave one in storage. */
 export interface Duel {
-  playerA: string;
-  playerB: string;
   rounds: number;
   scoreA: number;
   scoreB: number;
   createdAt: number;
 }
 export const isDuel = shape<Duel>({
-  playerA: text,
-  playerB: text,
   rounds: number,
   scoreA: number,
   scoreB: number,

@@ -1,1 +1,30 @@
-export const duel = {};
+export const duel = {
+  nickname: {
+    A: 'First player’s nickname',
+    B: 'Second player’s nickname',
+  },
+  faults: {
+    blank: 'Type a nickname.',
+    long: 'Use at most %{limit} characters.',
+    taken: 'Pick a different nickname from the first player’s.',
+  },
+  rounds: 'Rounds',
+  rules: 'You take turns at the same questions. The answers stay hidden until the end.',
+  privacy: 'A duel earns no XP, and the nicknames are forgotten when you close it.',
+  handOver: 'Pass the phone to',
+  roundOf: 'Round %{round} of %{rounds}',
+  ready: 'Show my question',
+  lockIn: 'Confirm',
+  winner: '%{nickname} wins!',
+  tie: 'It’s a tie!',
+  answers: 'The answers',
+  point: '1 point',
+  noPoint: 'no point',
+  rematch: 'Rematch',
+  leave: {
+    title: 'Leave the duel?',
+    message: 'It will end with no result.',
+    confirm: 'Leave',
+    cancel: 'Keep playing',
+  },
+};
