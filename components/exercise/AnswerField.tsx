@@ -36,6 +36,7 @@ export function AnswerField(props: AnswerFieldProps): ReactElement {
           : undefined
       }
       keyboardType={exercise.form === 'polish-gaps' ? 'default' : ENGLISH_KEYBOARD}
+      placeholder={onSubmit && t('player.placeholder')}
       maxLength={MAX_ANSWER_LENGTH}
       autoFocus={autoFocus}
       returnKeyType="done"

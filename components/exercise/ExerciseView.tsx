@@ -138,7 +138,7 @@ export function ExerciseView(props: ExerciseViewProps): ReactElement {
         {!passage && control}
       </Scroller>
       {passage && (
-        <View style={tw`max-h-3/5 border-t border-outline`}>
+        <View style={tw`max-h-[54%] border-t border-outline`}>
           {exercises.length > 1 && <GapTabs {...{ exercises, active, answers, onActivate }} />}
           {hasLowerPane ? (
             <Scroller key={active.id} {...lower.scroller} contentContainerStyle={tw`gap-2 pb-1`}>

@@ -14,6 +14,16 @@ const LOOKS: Record<OptionState, { box: string; disc: string; ink: Colour; icon?
   wrong: { box: 'border-wrongEdge bg-wrong', disc: '', ink: 'wrongInk', icon: 'close-circle' },
 };
 
+/** Under a passage, options are lower, since each line saved is one more line of the text. */
+const SHAPES = {
+  row: 'min-h-14 gap-3 px-3',
+  lowRow: 'gap-2 px-2',
+  sentence: 'gap-2 px-2 py-0.5',
+  chip: 'max-w-full grow gap-2 px-2',
+};
+
+export type OptionShape = keyof typeof SHAPES;
+
 interface OptionProps {
   letter: string;
   /** Empty on an answer sheet. */
@@ -21,20 +31,18 @@ interface OptionProps {
   state: OptionState;
   chosen: boolean;
   locked: boolean;
-  /** A chip shares its line with others; a row has one to itself. */
-  chip: boolean;
+  shape: OptionShape;
   /** Such as the gap that already holds it. */
   note?: string;
   onPress: () => void;
 }
 
 export function Option(props: OptionProps): ReactElement {
-  const { letter, text, state, chosen, locked, chip, note, onPress } = props;
+  const { letter, text, state, chosen, locked, shape, note, onPress } = props;
   const { tw } = useTheme();
   const t = useText();
   const { box, disc, ink, icon } = LOOKS[state];
   const verdict = icon && t(state === 'right' ? 'player.rightAnswer' : 'player.verdicts.wrong');
-  const shape = chip ? 'max-w-full grow gap-2 px-2' : 'min-h-13 gap-3 px-3';
   return (
     <Tap
       role="radio"
@@ -46,7 +54,7 @@ export function Option(props: OptionProps): ReactElement {
       style={tw.style(
         'flex-row items-center rounded-xl border-2 py-1.5',
         box,
-        shape,
+        SHAPES[shape],
         !text && 'justify-center gap-0 px-0',
       )}
     >
@@ -56,7 +64,11 @@ export function Option(props: OptionProps): ReactElement {
         </Text>
       </View>
       {text !== '' && (
-        <Text language="en" style={tw`shrink grow`}>
+        <Text
+          variant={shape === 'sentence' ? 'small' : 'body'}
+          language="en"
+          style={tw`shrink grow`}
+        >
           {text}
         </Text>
       )}

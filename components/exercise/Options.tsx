@@ -5,7 +5,7 @@ import { letterAt } from '@/domain/letters';
 import { optionOrder } from '@/domain/option-order';
 import { useText } from '@/hooks/useText';
 import type { ChoiceExercise } from '@/types/content';
-import { Option, type OptionState } from './Option';
+import { Option, type OptionShape, type OptionState } from './Option';
 
 interface OptionsProps {
   exercise: ChoiceExercise;
@@ -22,14 +22,19 @@ interface OptionsProps {
 
 const CHIP_LENGTH = 16;
 
+function shapeFor({ options, gap, form, passageId }: ChoiceExercise): OptionShape {
+  const longest = Math.max(...options.map((text) => text.length));
+  if (longest === 0 || (gap !== undefined && longest <= CHIP_LENGTH)) return 'chip';
+  if (form === 'missing-sentences') return 'sentence';
+  return passageId === undefined ? 'row' : 'lowRow';
+}
+
 /** Tapping the picked option again takes it back. */
 export function Options(props: OptionsProps): ReactElement {
   const { exercise, answer, revealed = false, shuffleSeed, usedIn = {}, label, onAnswer } = props;
   const { tw } = useTheme();
   const t = useText();
-  const chips = exercise.options.every(
-    (text) => text === '' || (exercise.gap !== undefined && text.length <= CHIP_LENGTH),
-  );
+  const shape = shapeFor(exercise);
   const stateOf = (letter: string): OptionState => {
     if (revealed && letter === exercise.answers[0]) return 'right';
     if (letter !== answer) return 'idle';
@@ -39,7 +44,7 @@ export function Options(props: OptionsProps): ReactElement {
     <View
       role="radiogroup"
       aria-label={label ?? t('player.options')}
-      style={tw.style('gap-2', chips && 'flex-row flex-wrap')}
+      style={tw.style('gap-2', shape === 'chip' && 'flex-row flex-wrap')}
     >
       {optionOrder(exercise, shuffleSeed).map((index, place) => {
         const letter = letterAt(index);
@@ -52,7 +57,7 @@ export function Options(props: OptionsProps): ReactElement {
             state={stateOf(letter)}
             chosen={letter === answer}
             locked={revealed}
-            chip={chips}
+            shape={shape}
             note={number === undefined ? undefined : `(${number})`}
             onPress={() => onAnswer(letter === answer ? '' : letter)}
           />

@@ -59,11 +59,10 @@ export function RuleButton({ skill }: { skill: string }): ReactElement | null {
   return (
     <>
       <Button
-        look="plain"
+        look="link"
         icon="bulb-outline"
         label={t('player.rule', { skill: name })}
         onPress={() => setOpen(true)}
-        style={tw`justify-start px-0`}
       />
       {open && (
         <Dialog label={name} testID="rule-card" onClose={close}>

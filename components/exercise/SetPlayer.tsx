@@ -10,6 +10,7 @@ import { useStep } from '@/hooks/useStep';
 import { useLanguage, useText } from '@/hooks/useText';
 import { scopeName } from '@/lib/labels';
 import { commit } from '@/store/progress-store';
+import { useRewardStore } from '@/store/reward-store';
 import { findSimilar, goOnTo, putOffInSet } from '@/store/set-actions';
 import type { Exercise } from '@/types/content';
 import { ExerciseView } from './ExerciseView';
@@ -33,7 +34,9 @@ export function SetPlayer({ setKey, set, step, exercises, onEnd }: SetPlayerProp
   const ids = idsOf(set.steps);
   const done = ids.filter((id) => isSettled(set, id)).length;
   const unanswered = step.ids.filter((id) => !set.results[id]);
-  useHeldRewards(unanswered.length < step.ids.length);
+  // A reward waits for the next item. The hold is in place before it is earned, so it never flashes.
+  const noReward = useRewardStore(({ queue }) => queue.length === 0);
+  useHeldRewards(noReward || unanswered.length < step.ids.length);
 
   const reshuffled = step.mode === 'review' || set.scope.kind === 'misses';
   const needsMore = active.needsBooklet || active.form.startsWith('listening');
@@ -97,10 +100,9 @@ export function SetPlayer({ setKey, set, step, exercises, onEnd }: SetPlayerProp
             {recording && <RecordingPlayer recording={recording} task={active.taskType} />}
             {canPutOff && (
               <Button
-                look="plain"
+                look="link"
                 icon="time-outline"
                 label={t('player.putOff')}
-                style={tw`self-start px-0`}
                 onPress={() => putOffInSet(setKey, unanswered)}
               />
             )}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Button } from '@/components/ui';
-import { useTheme } from '@/contexts/ThemeContext';
 import type { Result } from '@/domain/rows/practice-set';
 import { useText } from '@/hooks/useText';
 import type { Exercise } from '@/types/content';
@@ -20,19 +19,12 @@ export function StepFeedback({
   onJudge,
   onSimilar,
 }: StepFeedbackProps): ReactElement {
-  const { tw } = useTheme();
   const t = useText();
   const label = exercise.gap ? t('player.gap', { number: exercise.gap }) : undefined;
   return (
     <Feedback exercise={exercise} result={result} label={label} onJudge={onJudge}>
       {onSimilar && (
-        <Button
-          look="plain"
-          icon="repeat"
-          label={t('player.similar')}
-          style={tw`justify-start px-0`}
-          onPress={onSimilar}
-        />
+        <Button look="link" icon="repeat" label={t('player.similar')} onPress={onSimilar} />
       )}
     </Feedback>
   );

@@ -11,6 +11,8 @@ const LOOKS = {
   plain: { box: 'px-3', ink: 'accent' },
   danger: { box: 'bg-danger min-h-14 px-6', ink: 'onAction' },
   plainDanger: { box: 'px-3', ink: 'wrongInk' },
+  /** An action that lines up with the text around it. */
+  link: { box: 'justify-start', ink: 'accent' },
   hero: { box: 'bg-heroButton min-h-13 px-6', ink: 'onHeroButton' },
 } satisfies Record<string, { box: string; ink: Colour }>;
 
@@ -34,7 +36,11 @@ export function Button(props: ButtonProps): ReactElement {
   return (
     <Tap disabled={disabled || waiting} style={[box, style]} {...rest}>
       {icon && <Icon name={icon} size={20} colour={ink} />}
-      <Text variant="bodyBold" colour={ink} style={tw`shrink text-center`}>
+      <Text
+        variant={look === 'link' ? 'smallBold' : 'bodyBold'}
+        colour={ink}
+        style={tw.style('shrink', look !== 'link' && 'text-center')}
+      >
         {label}
       </Text>
     </Tap>

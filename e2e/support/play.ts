@@ -1,6 +1,6 @@
 import { readBank } from '../../scripts/bank/read-bank';
 import { loadOfficialContent } from '../../scripts/papers/official-content';
-import { NO_PACK } from '../../scripts/web/test-builds';
+import { NO_PACK } from '../../scripts/web/export';
 
 export const exercises = [
   ...readBank().files.flatMap((file) => file.exercises),

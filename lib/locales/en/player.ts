@@ -29,6 +29,7 @@ export const player = {
   gap: 'Gap %{number}',
   options: 'Options',
   reading: 'The text',
+  placeholder: 'Type the missing words',
   answerLabel: 'Your answer',
   twoBlanksLabel: 'Your answer (both blanks)',
   wordCount: '%{words} / %{limit} words',

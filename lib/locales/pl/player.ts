@@ -32,6 +32,7 @@ export const player: InPolish<typeof english> = {
   gap: 'Luka %{number}',
   options: 'Odpowiedzi',
   reading: 'Tekst',
+  placeholder: 'Wpisz brakujące słowa',
   answerLabel: 'Twoja odpowiedź',
   twoBlanksLabel: 'Twoja odpowiedź (obie luki)',
   wordCount: 'Wyrazy: %{words} / %{limit}',
