@@ -1,5 +1,5 @@
 import { run } from './run';
-import { NO_PACK } from './web/test-builds';
+import { NO_PACK } from './web/export';
 
 const env = { PAPERS_PACK: NO_PACK };
 

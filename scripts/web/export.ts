@@ -1,7 +1,10 @@
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { join, resolve } from 'node:path';
 import { QUIET_EXPO, run } from '../run';
+
+/** A folder that is never made, for builds that must not see the owner's imported wording. */
+export const NO_PACK = 'dist-no-pack';
 
 /** Top-level names that cannot change what is bundled. */
 const UNBUNDLED =
@@ -26,6 +29,6 @@ export function exportWeb(folder: string, packFolder: string): void {
   const wanted = fingerprint(packFolder);
   if (existsSync(stamp) && readFileSync(stamp, 'utf8') === wanted) return;
   const args = ['export', '--platform', 'web', '--output-dir', folder];
-  run('expo', args, { ...QUIET_EXPO, CI: '1', PAPERS_PACK: packFolder });
+  run('expo', args, { ...QUIET_EXPO, CI: '1', PAPERS_PACK: resolve(packFolder) });
   writeFileSync(stamp, wanted);
 }

@@ -1,9 +1,7 @@
 import { rmSync } from 'node:fs';
 import { run } from '../run';
-import { exportWeb } from './export';
+import { exportWeb, NO_PACK } from './export';
 
-/** Tests never see the owner's own pack. This folder is never made. */
-export const NO_PACK = 'dist-e2e/no-pack';
 const TEST_PACK = 'dist-e2e/test-pack';
 
 /** The app as it is cloned, and the app with the wording of a made-up paper imported. */
