@@ -1,6 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { SetSummary } from '@/domain/sets/summary';
+import type { Source } from '@/types/content';
 
 export type TabRoutes = {
   Home: undefined;
@@ -19,7 +20,7 @@ export type StackRoutes = {
   PaperSheet: { paperId: string };
 
   Listening: undefined;
-  Recording: { recordingId: string };
+  Recording: { recordingId: string; source?: Source };
 
   CardSession: { categoryId?: string };
 

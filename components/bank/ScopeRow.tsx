@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ListRow, Pill, Ring, Text } from '@/components/ui';
+import { ListRow, Pill } from '@/components/ui';
 import { completionOf } from '@/domain/bank-filter';
 import type { SetScope } from '@/domain/rows/practice-set';
 import { isBegun, setKey } from '@/domain/sets/play';
@@ -8,6 +8,7 @@ import { useProgress } from '@/hooks/useProgress';
 import { useLanguage, useText } from '@/hooks/useText';
 import { scopeName } from '@/lib/labels';
 import type { ExerciseEntry } from '@/types/content';
+import { CompletionRing } from './CompletionRing';
 
 interface ScopeRowProps {
   scope: SetScope;
@@ -39,13 +40,7 @@ export function ScopeRow({ scope, pool, leading, caption, testID }: ScopeRowProp
         caption ?? (sheets > 0 ? `${count} · ${t('bank.needBooklet', { count: sheets })}` : count)
       }
       leading={leading}
-      trailing={
-        <Ring share={percent / 100} label={t('bank.completion', { percent })}>
-          <Text variant="captionBold" maxFontSizeMultiplier={1.3}>
-            {percent}%
-          </Text>
-        </Ring>
-      }
+      trailing={<CompletionRing percent={percent} />}
       onPress={() => openSet(scope)}
     >
       {unfinished && <Pill tone="info" label={t('bank.unfinished')} />}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Field } from '@/components/ui';
+import { Field, type FieldProps } from '@/components/ui';
 import { findObstacle, MAX_ANSWER_LENGTH } from '@/domain/matching/match';
 import { countWords } from '@/domain/matching/normalise';
 import { useText } from '@/hooks/useText';
@@ -14,12 +14,13 @@ interface AnswerFieldProps {
   attempted?: boolean;
   autoFocus?: boolean;
   label?: string;
+  ref?: FieldProps['ref'];
   onAnswer: (answer: string) => void;
   onSubmit?: () => void;
 }
 
 export function AnswerField(props: AnswerFieldProps): ReactElement {
-  const { exercise, answer, attempted, autoFocus, label, onAnswer, onSubmit } = props;
+  const { exercise, answer, attempted, autoFocus, label, ref, onAnswer, onSubmit } = props;
   const t = useText();
   const limit = exercise.maxWords;
   const obstacle = findObstacle(exercise, answer);
@@ -27,6 +28,7 @@ export function AnswerField(props: AnswerFieldProps): ReactElement {
   return (
     <Field
       {...NO_ASSISTANCE}
+      ref={ref}
       testID="answer-field"
       label={label ?? t(exercise.twoBlanks ? 'player.twoBlanksLabel' : 'player.answerLabel')}
       counter={limit ? t('player.wordCount', { words: countWords(answer), limit }) : undefined}

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { AnswerField } from '@/components/exercise/AnswerField';
 import { Feedback } from '@/components/exercise/Feedback';
 import { Options } from '@/components/exercise/Options';
-import { Card, Icon, Text } from '@/components/ui';
+import { Card, Icon, Text, type FieldProps } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
 import { matchAnswer } from '@/domain/matching/match';
 import type { Result } from '@/domain/rows/practice-set';
@@ -19,7 +19,10 @@ export interface SheetItemProps {
   label?: string;
   /** Leaves out any wording that the build has, for a pupil who holds the printed paper. */
   bare?: boolean;
+  fieldRef?: FieldProps['ref'];
   onAnswer: (answer: string) => void;
+  /** Enter in the field. */
+  onSubmit?: () => void;
   onJudge?: (meansSame: boolean) => void;
 }
 
@@ -35,7 +38,7 @@ function isCleanHit(exercise: Exercise, { outcome, answer }: Result): boolean {
 
 /** One row of an answer sheet: an item's number, with its letters or its field. */
 export function SheetItem(props: SheetItemProps): ReactElement {
-  const { exercise, answer, result, bare, onAnswer, onJudge } = props;
+  const { exercise, answer, result, bare, fieldRef, onAnswer, onSubmit, onJudge } = props;
   const { tw } = useTheme();
   const t = useText();
   const label = props.label ?? exercise.place?.label ?? '';
@@ -52,7 +55,11 @@ export function SheetItem(props: SheetItemProps): ReactElement {
     if (exercise.kind === 'typed') {
       const fieldLabel = exercise.twoBlanks ? t('papers.twoBlanks', { label }) : name;
       return result ? undefined : (
-        <AnswerField {...{ exercise, answer, onAnswer }} label={fieldLabel} />
+        <AnswerField
+          {...{ exercise, answer, onAnswer, onSubmit }}
+          ref={fieldRef}
+          label={fieldLabel}
+        />
       );
     }
     const shared = { answer: result?.answer ?? answer, label: name, onAnswer };

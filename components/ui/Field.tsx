@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { Text, TEXT_STYLES } from './Text';
@@ -8,6 +8,7 @@ export interface FieldProps extends TextInputProps {
   /** A live count, shown opposite the label. */
   counter?: string;
   error?: string;
+  ref?: Ref<TextInput>;
 }
 
 export function Field({ label, counter, error, style, ...rest }: FieldProps): ReactElement {

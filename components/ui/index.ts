@@ -4,7 +4,7 @@ export { Card, CARD } from './Card';
 export { Choices } from './Choices';
 export { Confetti } from './Confetti';
 export { Dialog } from './Dialog';
-export { Field } from './Field';
+export { Field, type FieldProps } from './Field';
 export { Header, SectionTitle, StepHeader, TabTitle } from './Header';
 export { Hero, type HeroProps } from './Hero';
 export { Icon, type IconName } from './Icon';

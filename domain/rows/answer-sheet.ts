@@ -1,7 +1,7 @@
 import { isResult, type Result } from './practice-set';
 import { shape, tableOf, text } from './shape';
 
-/** A list of items answered on one page and marked together, by the sheet's key. */
+/** By paper id. The paper's own sheet and its recording's questions share it. */
 export interface AnswerSheet {
   drafts: Record<string, string>;
   results: Record<string, Result>;

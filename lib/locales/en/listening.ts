@@ -1,6 +1,5 @@
 export const listening = {
   intro: "The exam's own recordings, streamed from the board's server.",
-  recording: 'Recording, tasks 1–4',
   minutes: '%{minutes} min',
   availability: {
     stream: 'Stream',

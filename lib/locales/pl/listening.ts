@@ -3,7 +3,6 @@ import type { InPolish } from '../types';
 
 export const listening: InPolish<typeof english> = {
   intro: 'Prawdziwe nagrania z egzaminu, odtwarzane z serwera CKE.',
-  recording: 'Nagranie, zadania 1–4',
   minutes: '%{minutes} min',
   availability: {
     stream: 'Z internetu',
