@@ -1,0 +1,2 @@
+/** A browser only streams recordings. */
+export function eraseRecordings(): void {}
