@@ -1,0 +1,2 @@
+/** Only Android has the widget. */
+export function startWidget(): void {}
