@@ -4,7 +4,7 @@ import type { InPolish } from '../types';
 export const settings: InPolish<typeof english> = {
   reminder: {
     section: 'Przypomnienie',
-    title: 'Codzienne przypomnienie',
+    title: 'Przypominaj codziennie',
     description: 'Jedno powiadomienie dziennie, o wybranej porze.',
     time: 'Godzina',
     hourEarlier: 'Godzinę wcześniej',
