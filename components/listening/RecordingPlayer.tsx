@@ -1,7 +1,7 @@
 import { useNetworkState } from 'expo-network';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Card, Choices, Icon, IconButton, Notice, Pill, Tap } from '@/components/ui';
+import { Card, Choices, Icon, IconButton, Notice, Pill, Row, Tap, Text } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
 import { cueAt, startOfTask, withinRecording } from '@/domain/listening/timeline';
 import { useText } from '@/hooks/useText';
@@ -96,16 +96,20 @@ export function RecordingPlayer({ recording, task, exam }: RecordingPlayerProps)
         />
       )}
       {canSeek && task === undefined && recording.cues && (
-        <Choices
-          testID="cues"
-          label={t('listening.jump')}
-          value={cueAt(recording, positionSec)}
-          choices={recording.cues.map((cue) => ({
-            value: cue,
-            label: t('listening.cue', { number: cue.task }),
-          }))}
-          onChange={(cue) => seek(cue?.startSec ?? 0)}
-        />
+        <Row>
+          <Text variant="smallBold" colour="soft">
+            {t('listening.task')}
+          </Text>
+          <View style={tw`shrink grow`}>
+            <Choices
+              testID="cues"
+              label={t('listening.jump')}
+              value={cueAt(recording, positionSec)}
+              choices={recording.cues.map((cue) => ({ value: cue, label: String(cue.task) }))}
+              onChange={(cue) => seek(cue?.startSec ?? 0)}
+            />
+          </View>
+        </Row>
       )}
     </Card>
   );

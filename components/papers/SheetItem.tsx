@@ -42,7 +42,7 @@ export function SheetItem(props: SheetItemProps): ReactElement {
   const { tw } = useTheme();
   const t = useText();
   const label = props.label ?? exercise.place?.label ?? '';
-  const name = t('papers.item', { label });
+  const name = label === '' ? exercise.prompt : t('papers.item', { label });
   const question = bare ? '' : exercise.prompt;
   const worded = !bare && exercise.kind === 'choice' && exercise.options.some(Boolean);
   const number = (
@@ -67,14 +67,14 @@ export function SheetItem(props: SheetItemProps): ReactElement {
     if (result) return undefined;
     const count = exercise.options.length;
     // Six letters do not fit a phone's width, and read better as two lines of three.
-    const width =
-      count > MOST_CHIPS_IN_A_LINE
-        ? { flexBasis: 3 * CHIP, maxWidth: 4 * CHIP - 9 }
-        : { flexBasis: count * CHIP - 8 };
+    const twoLines = count > MOST_CHIPS_IN_A_LINE;
+    const size = twoLines
+      ? { flexBasis: 3 * CHIP, maxWidth: 4 * CHIP - 9, marginBottom: 16 }
+      : { flexBasis: count * CHIP - 8 };
     return (
       <View style={tw`flex-row flex-wrap items-center gap-x-2`}>
         {question === '' && number}
-        <View style={[tw`shrink grow`, width]}>
+        <View style={[tw`shrink grow`, size]}>
           <Options
             exercise={{ ...exercise, options: exercise.options.map(() => '') }}
             {...shared}
@@ -107,7 +107,7 @@ export function SheetItem(props: SheetItemProps): ReactElement {
     <View testID={`sheet-item-${exercise.id}`} style={tw`gap-2`}>
       {(worded || question !== '') && (
         <Text variant="bodyBold" language="en">
-          {label}. {question}
+          {label === '' ? question : `${label}. ${question}`}
         </Text>
       )}
       {control()}

@@ -56,7 +56,6 @@ export function SheetPage(props: PropsWithChildren<SheetPageProps>): ReactElemen
       fixed
       testID={testID}
       header={<Header title={title} trailing={<AfreshButton {...action} />} />}
-      footer={<MarkButton {...action} />}
     >
       {pinned ? (
         // With the keyboard open or very large text, it gives way to the questions.
@@ -86,6 +85,7 @@ export function SheetPage(props: PropsWithChildren<SheetPageProps>): ReactElemen
           ))}
         </View>
       </Scroller>
+      <MarkButton {...action} />
     </Screen>
   );
 }

@@ -69,7 +69,7 @@ export function SheetResults(props: SheetResultsProps): ReactElement | null {
             >
               <View style={tw`grow items-center rounded-xl border p-1 bg-${fill} border-${edge}`}>
                 <Text variant="caption" colour="quietInk">
-                  {t('listening.cue', { number })}
+                  {t('papers.taskShort', { number })}
                 </Text>
                 <Text variant="bodyBold" colour={ink}>
                   {score.marked > 0 ? `${score.right}/${score.marked}` : '–'}

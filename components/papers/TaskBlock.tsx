@@ -89,7 +89,6 @@ export const TaskBlock = memo(function TaskBlock(props: TaskBlockProps): ReactEl
           paperId={paperId}
           exercise={exercise}
           bare={bare}
-          label={exercise.place?.label ?? String(index + 1)}
           fieldRef={(field) => {
             fields.current[index] = field;
           }}

@@ -34,7 +34,9 @@ export const deviceAudio: AudioSource = {
       }
       if (seeking) return undefined;
       if (status.didJustFinish) return listener.onEnd();
-      if (wanted && player.paused && !status.isBuffering) return listener.onInterrupt();
+      // A phone resumes by itself after a call or a spell in the background.
+      if (!wanted) return status.playing ? player.pause() : undefined;
+      if (!status.playing && !status.isBuffering && player.paused) return listener.onInterrupt();
       return listener.onTime(status.currentTime, status.duration);
     });
 

@@ -16,7 +16,7 @@ export const listening = {
   progress: 'Position in the recording',
   loading: 'Loading…',
   jump: 'Jump to a task',
-  cue: 'Task %{number}',
+  task: 'Task',
   playsLeft: 'Plays left: %{plays}',
   offline: 'Recording needs internet',
   unavailable: 'Recording unavailable, try later',
