@@ -1,9 +1,7 @@
 import { memo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { GappedText } from '@/components/exercise/GappedText';
 import { Instruction } from '@/components/exercise/Instruction';
-import { Card, Pill, Row, Text } from '@/components/ui';
-import { passageOf } from '@/content/exercises';
+import { Pill, Row, Text } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { SheetTask } from '@/domain/sheets/score';
 import { judgeOnSheet, writeOnSheet } from '@/domain/sheets/sheet';
@@ -13,6 +11,7 @@ import { taskName } from '@/lib/labels';
 import { announce } from '@/services/announce';
 import { commit } from '@/store/progress-store';
 import { SheetItem, type SheetItemProps } from './SheetItem';
+import { sharedOptions, TaskWording } from './TaskWording';
 
 type StoredItemProps = Omit<SheetItemProps, 'answer' | 'result' | 'onAnswer' | 'onJudge'>;
 
@@ -48,7 +47,6 @@ export const TaskBlock = memo(function TaskBlock(props: TaskBlockProps): ReactEl
   const [first] = task.exercises;
   if (!first) return null;
   const pages = first.place?.pages ?? [];
-  const notes = bare ? undefined : passageOf(first);
 
   const goOnFrom = (index: number): void => {
     const next = fields.current.slice(index + 1).find(Boolean);
@@ -73,22 +71,13 @@ export const TaskBlock = memo(function TaskBlock(props: TaskBlockProps): ReactEl
         )}
       </Row>
       {!bare && first.source === 'exam' && <Instruction form={first.form} />}
-      {notes && (
-        <Card>
-          {notes.title !== undefined && (
-            <Text variant="section" language="en">
-              {notes.title}
-            </Text>
-          )}
-          <GappedText text={notes.text} language="en" />
-        </Card>
-      )}
+      {!bare && <TaskWording exercises={task.exercises} />}
       {task.exercises.map((exercise, index) => (
         <StoredItem
           key={exercise.id}
           paperId={paperId}
           exercise={exercise}
-          bare={bare}
+          bare={bare || sharedOptions(exercise) !== undefined}
           fieldRef={(field) => {
             fields.current[index] = field;
           }}

@@ -19,7 +19,7 @@ export const listening: InPolish<typeof english> = {
   progress: 'Miejsce w nagraniu',
   loading: 'Wczytywanie…',
   jump: 'Przejdź do zadania',
-  task: 'Zadanie',
+  task: 'Zad.',
   playsLeft: 'Pozostałe odtworzenia: %{plays}',
   offline: 'Nagranie wymaga internetu',
   unavailable: 'Nagranie niedostępne, spróbuj później',
