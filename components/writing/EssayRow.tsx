@@ -6,12 +6,13 @@ import type { ShelfEntry } from '@/domain/writing/shelf';
 import { useLanguage, useText } from '@/hooks/useText';
 import { formatDay } from '@/lib/format-date';
 
-const PREVIEW_WORDS = 12;
+const PREVIEW_LENGTH = 70;
 
-/** Cut by words, and not by lines, so that a screen reader does not read out the whole essay. */
+/** Cut here, and not by lines, so that a screen reader does not read out the whole essay. */
 function openingOf(text: string): string {
-  const words = text.trim().split(/\s+/, PREVIEW_WORDS + 1);
-  return words.slice(0, PREVIEW_WORDS).join(' ') + (words.length > PREVIEW_WORDS ? '…' : '');
+  const line = text.trim().replace(/\s+/g, ' ');
+  if (line.length <= PREVIEW_LENGTH) return line;
+  return `${line.slice(0, PREVIEW_LENGTH).replace(/ \S*$/, '')}…`;
 }
 
 export function EssayRow({ entry }: { entry: ShelfEntry }): ReactElement {
@@ -29,7 +30,7 @@ export function EssayRow({ entry }: { entry: ShelfEntry }): ReactElement {
       <Text variant="bodyBold" language="pl">
         {topic.title}
       </Text>
-      <Text variant="small" colour="soft" language="en" numberOfLines={3}>
+      <Text variant="small" colour="soft" language="en">
         {openingOf(text)}
       </Text>
       <Row>

@@ -5,6 +5,7 @@ import { useTheme } from '@/contexts/ThemeContext';
 import { useText } from '@/hooks/useText';
 import type { WritingTopic } from '@/types/content';
 
+/** Set small, so that the essay's field shows beneath it on a small phone. */
 export function TopicCard({ topic }: { topic: WritingTopic }): ReactElement {
   const { title, text, points, year, minWords, maxWords } = topic;
   const { tw } = useTheme();
@@ -17,13 +18,15 @@ export function TopicCard({ topic }: { topic: WritingTopic }): ReactElement {
       <Text variant="section" language="pl" role="heading" aria-level={2} style={tw`-mt-1`}>
         {title}
       </Text>
-      <Text language="pl">{text}</Text>
+      <Text variant="small" language="pl">
+        {text}
+      </Text>
       {points.map((point, index) => (
         <View key={point} style={tw`flex-row gap-2`}>
-          <Text variant="bodyBold" colour="accent" style={tw`min-w-4`}>
+          <Text variant="smallBold" colour="accent" style={tw`min-w-4`}>
             {index + 1}.
           </Text>
-          <Text language="pl" style={tw`flex-1`}>
+          <Text variant="smallBold" language="pl" style={tw`flex-1`}>
             {point}
           </Text>
         </View>
