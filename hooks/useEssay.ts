@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useState } from 'react';
+import { createStore, type StoreApi } from 'zustand';
 import type { EssayDraft } from '@/domain/rows/essay';
 import type { Tables } from '@/domain/rows/tables';
 import {
@@ -9,19 +10,23 @@ import {
   lastSaved,
   refusalToSave,
   saveEssay,
+  type EssayPlace,
   type SaveRefusal,
 } from '@/domain/writing/essays';
-import { useProgress } from '@/hooks/useProgress';
 import { now } from '@/services/clock';
 import { commit, useProgressStore } from '@/store/progress-store';
 
-export interface OpenEssay {
+interface EssayState {
   work: EssayDraft;
-  hasDraft: boolean;
   /** False while the latest edits are only on the screen, because the drafts have no room. */
   kept: boolean;
-  rewarded: boolean;
   refusal?: SaveRefusal;
+}
+
+export interface OpenEssay {
+  place: EssayPlace;
+  /** A store of its own, so that a keystroke redraws only the field. */
+  state: StoreApi<EssayState>;
   edit: (edits: Partial<EssayDraft>) => void;
   discardDraft: () => void;
   /** Returns whether it was saved. */
@@ -30,26 +35,28 @@ export interface OpenEssay {
 
 const stored = (): Tables => useProgressStore.getState().tables;
 
+function openEssay(place: EssayPlace): OpenEssay {
+  const state = createStore<EssayState>(() => ({
+    work: draftOf(stored(), place) ?? lastSaved(stored(), place),
+    kept: true,
+  }));
+  const edit = (edits: Partial<EssayDraft>): void => {
+    const work = { ...state.getState().work, ...edits };
+    state.setState({ work, kept: canKeepDraft(stored(), place, work), refusal: undefined });
+    commit(keepDraft(place, work));
+  };
+  const save = (): boolean => {
+    const { work } = state.getState();
+    const refusal = refusalToSave(stored(), place, work, now());
+    state.setState({ refusal });
+    commit(saveEssay(place, work));
+    return refusal === undefined;
+  };
+  return { place, state, edit, save, discardDraft: () => edit(lastSaved(stored(), place)) };
+}
+
 /** The essay being written. Each edit is stored as a draft at once, so a kill loses nothing. */
 export function useEssay(topicId: string, essayId?: string): OpenEssay {
-  const [place] = useState(() => ({ topicId, essayId: essayId ?? randomUUID() }));
-  const [work, setWork] = useState(() => draftOf(stored(), place) ?? lastSaved(stored(), place));
-  const [refused, setRefused] = useState<{ work: EssayDraft; why?: SaveRefusal }>();
-  useEffect(() => commit(keepDraft(place, work)), [place, work]);
-
-  return {
-    work,
-    hasDraft: useProgress((tables) => draftOf(tables, place) !== undefined),
-    kept: useMemo(() => canKeepDraft(stored(), place, work), [place, work]),
-    rewarded: useProgress((tables) => tables.essays[place.essayId]?.rewarded === true),
-    refusal: refused?.work === work ? refused.why : undefined,
-    edit: useCallback((edits) => setWork((before) => ({ ...before, ...edits })), []),
-    discardDraft: () => setWork(lastSaved(stored(), place)),
-    save: () => {
-      const why = refusalToSave(stored(), place, work, now());
-      setRefused({ work, why });
-      commit(saveEssay(place, work));
-      return why === undefined;
-    },
-  };
+  const [essay] = useState(() => openEssay({ topicId, essayId: essayId ?? randomUUID() }));
+  return essay;
 }

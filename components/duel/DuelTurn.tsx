@@ -45,7 +45,13 @@ export function DuelTurn({ turn, nickname, rounds, onAnswer }: DuelTurnProps): R
           <Text colour="soft" style={tw`mt-2 text-center`}>
             {handOver}
           </Text>
-          <Text variant="figure" role="heading" testID="duel-next" style={tw`text-center`}>
+          <Text
+            variant="figure"
+            role="heading"
+            testID="duel-next"
+            maxFontSizeMultiplier={1.3}
+            style={tw`text-center`}
+          >
             {nickname}
           </Text>
           <Text colour="soft" style={tw`text-center`}>
@@ -67,6 +73,7 @@ export function DuelTurn({ turn, nickname, rounds, onAnswer }: DuelTurnProps): R
         testID="duel-pass"
         label={t('player.dontKnow')}
         waiting={waiting}
+        style={tw`shrink grow`}
         onPress={() => onAnswer('')}
       />
       <Button

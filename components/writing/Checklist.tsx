@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { CARD, Icon, SectionTitle, Tap, Text } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
@@ -13,8 +13,7 @@ interface ChecklistProps {
   onEdit: (edits: Pick<EssayDraft, 'checklistTicks'>) => void;
 }
 
-export const Checklist = memo(function Checklist(props: ChecklistProps): ReactElement {
-  const { ticks, rewarded, onEdit } = props;
+export function Checklist({ ticks, rewarded, onEdit }: ChecklistProps): ReactElement {
   const { tw } = useTheme();
   const t = useText();
   const ticked = CHECKLIST.map((_, index) => ticks[index] === true);
@@ -50,4 +49,4 @@ export const Checklist = memo(function Checklist(props: ChecklistProps): ReactEl
       </View>
     </>
   );
-});
+}

@@ -1,8 +1,11 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 import { Button, Header, Notice, Screen, Text } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
+import { draftOf } from '@/domain/writing/essays';
 import type { OpenEssay } from '@/hooks/useEssay';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useProgress } from '@/hooks/useProgress';
 import { useText } from '@/hooks/useText';
 import { askToConfirm, type Question } from '@/store/confirm-store';
 import type { WritingTopic } from '@/types/content';
@@ -13,17 +16,31 @@ import { TopicCard } from './TopicCard';
 interface EssayEditorProps {
   topic: WritingTopic;
   essay: OpenEssay;
+  rewarded: boolean;
   onSave: () => void;
   /** Absent until the essay has been saved. */
   onDelete?: () => void;
 }
 
-/** A keystroke redraws only the field. */
-const StillTopic = memo(TopicCard);
-const StillHeader = memo(Header);
+function DraftField({ topic, essay }: Pick<EssayEditorProps, 'topic' | 'essay'>): ReactElement {
+  const t = useText();
+  const { work, kept } = useStore(essay.state);
+  return (
+    <EssayField
+      topic={topic}
+      text={work.text}
+      error={kept ? undefined : t('writing.refusals.draftsFull')}
+      onChange={(text) => essay.edit({ text })}
+    />
+  );
+}
 
-export function EssayEditor({ topic, essay, onSave, onDelete }: EssayEditorProps): ReactElement {
-  const { work, kept, hasDraft, refusal } = essay;
+export function EssayEditor(props: EssayEditorProps): ReactElement {
+  const { topic, essay, rewarded, onSave, onDelete } = props;
+  const kept = useStore(essay.state, (state) => state.kept);
+  const refusal = useStore(essay.state, (state) => state.refusal);
+  const ticks = useStore(essay.state, (state) => state.work.checklistTicks);
+  const hasDraft = useProgress((tables) => draftOf(tables, essay.place) !== undefined);
   const { tw } = useTheme();
   const t = useText();
   const questionOn = (loss: 'leave' | 'discard' | 'delete'): Question => ({
@@ -46,7 +63,7 @@ export function EssayEditor({ topic, essay, onSave, onDelete }: EssayEditorProps
   return (
     <Screen
       testID="essay"
-      header={<StillHeader title={t('common.sections.writing')} />}
+      header={<Header title={t('common.sections.writing')} />}
       footer={
         <>
           {refusal && (
@@ -62,19 +79,14 @@ export function EssayEditor({ topic, essay, onSave, onDelete }: EssayEditorProps
         </>
       }
     >
-      <StillTopic topic={topic} />
-      <EssayField
-        topic={topic}
-        text={work.text}
-        error={kept ? undefined : t('writing.refusals.draftsFull')}
-        onChange={(text) => essay.edit({ text })}
-      />
+      <TopicCard topic={topic} />
+      <DraftField topic={topic} essay={essay} />
       {kept && (
         <Text variant="caption" colour="soft" style={tw`-mt-2`}>
           {t('writing.draftKept')}
         </Text>
       )}
-      <Checklist ticks={work.checklistTicks} rewarded={essay.rewarded} onEdit={essay.edit} />
+      <Checklist ticks={ticks} rewarded={rewarded} onEdit={essay.edit} />
       {hasDraft && removal('discard', essay.discardDraft)}
       {onDelete && removal('delete', onDelete)}
     </Screen>

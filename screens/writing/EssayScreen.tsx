@@ -4,6 +4,7 @@ import { EssaySaved } from '@/components/writing/EssaySaved';
 import { findTopic } from '@/content/topics';
 import { deleteEssay } from '@/domain/writing/essays';
 import { useEssay } from '@/hooks/useEssay';
+import { useProgress } from '@/hooks/useProgress';
 import type { ScreenProps } from '@/navigation/routes';
 import { commit } from '@/store/progress-store';
 
@@ -11,7 +12,8 @@ export function EssayScreen({ route, navigation }: ScreenProps<'Essay'>): ReactE
   const { topicId, essayId } = route.params;
   const topic = findTopic(topicId);
   const essay = useEssay(topicId, essayId);
-  const [rewardedBefore] = useState(essay.rewarded);
+  const rewarded = useProgress((tables) => tables.essays[essay.place.essayId]?.rewarded === true);
+  const [rewardedBefore] = useState(rewarded);
   const [stage, setStage] = useState<'editing' | 'saved' | 'deleted'>('editing');
 
   // Leaving waits until the editor is gone, or its guard could ask about a deleted essay.
@@ -22,8 +24,8 @@ export function EssayScreen({ route, navigation }: ScreenProps<'Essay'>): ReactE
 
   if (gone) return null;
   if (stage === 'saved') {
-    const rewarded = rewardedBefore ? 'before' : essay.rewarded ? 'now' : 'not yet';
-    return <EssaySaved rewarded={rewarded} onDone={navigation.goBack} />;
+    const when = rewardedBefore ? 'before' : rewarded ? 'now' : 'not yet';
+    return <EssaySaved rewarded={when} onDone={navigation.goBack} />;
   }
   const remove = (id: string): void => {
     commit(deleteEssay(id));
@@ -33,6 +35,7 @@ export function EssayScreen({ route, navigation }: ScreenProps<'Essay'>): ReactE
     <EssayEditor
       topic={topic}
       essay={essay}
+      rewarded={rewarded}
       onSave={() => essay.save() && setStage('saved')}
       onDelete={essayId === undefined ? undefined : () => remove(essayId)}
     />
