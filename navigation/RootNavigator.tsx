@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect, type ReactElement } from 'react';
+import { ExamWatcher } from '@/components/exam/ExamWatcher';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { later, loadLaterScreens } from './later';
 import type { StackRoutes } from './routes';
@@ -36,9 +37,12 @@ export function RootNavigator(): ReactElement {
     return () => clearTimeout(timer);
   }, []);
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
-      <Stack.Screen name="Tabs" component={Tabs} />
-      {PUSHED}
-    </Stack.Navigator>
+    <>
+      <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {PUSHED}
+      </Stack.Navigator>
+      <ExamWatcher />
+    </>
   );
 }

@@ -6,7 +6,7 @@ import { EMPTY_TABLES } from '../rows/tables';
 import { countdown, secondsLeft } from './clock';
 import { keepTime, runningExam } from './running';
 import { scoresByTask } from './score';
-import { pagesOf, sectionOfTask, sectionsOf } from './sections';
+import { labelOf, pagesOf, sectionOfTask } from './pages';
 import * as sit from './sitting';
 import { submitExam } from './submit';
 
@@ -121,7 +121,7 @@ describe('sitting', () => {
     [sit.beginPlay, sit.notePlayPosition(61.7), sit.beginPlay, sit.notePlayPosition(3)].forEach(
       (rule) => exam.run(rule),
     );
-    expect(exam.sitting()).toMatchObject({ plays: 1, playedToSec: 61 });
+    expect(exam.sitting()).toMatchObject({ plays: 1, playedToSec: 61.7 });
     [sit.endPlay, sit.notePlayPosition(900), sit.beginPlay].forEach((rule) => exam.run(rule));
     expect(exam.sitting()).toMatchObject({ plays: 2, playedToSec: 0 });
     exam.run(sit.endPlay);
@@ -190,6 +190,7 @@ describe('handing in', () => {
       scorePct: 0,
       finishedAt: START + 120 * MINUTE,
       report: { timedOut: true },
+      unread: true,
     });
     expect(exam.tables.days).toEqual({});
   });
@@ -211,22 +212,30 @@ describe('handing in', () => {
   });
 });
 
-describe('the layout of a paper', () => {
-  test('it has only the sections that it has items or a topic for', () => {
-    expect(sectionsOf([reaction, sentence], true)).toEqual(['functions', 'language', 'writing']);
-    expect(sectionsOf([heard, note], false)).toEqual(['listening', 'reading']);
+describe('the pages of a paper', () => {
+  const printed = (id, taskType) => choice({ id, taskType, needsBooklet: true });
+  const outline = (pages) =>
+    pages.map(({ section, kind, exercises }) => `${section} ${kind} ${exercises.length}`);
+
+  test('all of listening shares a sheet, and so does each task that needs the booklet', () => {
+    const items = [heard, heardGap, reaction, printed('a', 7), printed('b', 7), printed('c', 8)];
+    expect(outline(pagesOf(items, true))).toEqual([
+      'listening sheet 2',
+      'functions item 1',
+      'reading sheet 2',
+      'reading sheet 1',
+      'writing essay 0',
+    ]);
   });
 
-  test("listening, a booklet's task and a text's gaps each share a page", () => {
-    const printed = (id, taskType) => choice({ id, taskType, needsBooklet: true });
-    const items = [heard, heardGap, reaction, printed('a', 7), printed('b', 7), printed('c', 8)];
-    const pages = pagesOf([...items, gap(1, 'A'), gap(2, 'B')]);
-    expect(pages.map(({ isSheet, exercises }) => [isSheet, exercises.length])).toEqual([
-      [true, 2],
-      [false, 1],
-      [true, 2],
-      [true, 1],
-      [false, 2],
-    ]);
+  test("each gap's page asks every gap of its text, so that none is shown filled in", () => {
+    const pages = pagesOf([gap(1, 'A'), gap(2, 'B')], false);
+    expect(outline(pages)).toEqual(['language item 2', 'language item 2']);
+    expect(pages.map(({ active }) => active.gap)).toEqual([1, 2]);
+  });
+
+  test("a mock paper's items are numbered within their task", () => {
+    const items = [reaction, printed('a', 7), printed('b', 7)];
+    expect(items.map((item) => labelOf(item, items))).toEqual(['5.1', '7.1', '7.2']);
   });
 });

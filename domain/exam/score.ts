@@ -1,5 +1,5 @@
 import { SECTIONS, type MarkedItem } from '../rows/exam-session';
-import { sectionOfTask } from './sections';
+import { sectionOfTask } from './pages';
 
 export interface Score {
   right: number;

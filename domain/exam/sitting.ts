@@ -5,7 +5,7 @@ import { MAX_ANSWER_LENGTH } from '../matching/match';
 import { SECTIONS, type ExamSession, type Section, type Sitting } from '../rows/exam-session';
 import { secondsLeft } from './clock';
 import { changeSitting, runningExam } from './running';
-import { sectionOfTask } from './sections';
+import { sectionOfTask } from './pages';
 
 export const MAX_PLAYS = 2;
 
@@ -71,13 +71,11 @@ export const beginPlay: Rule = workOn(
     playedToSec === undefined && plays < MAX_PLAYS && { plays: plays + 1, playedToSec: 0 },
 );
 
-/** A run only goes forward. Whole seconds keep the writes to one a second. */
+/** A run only goes forward. */
 export function notePlayPosition(positionSec: number): Rule {
-  const second = Math.floor(positionSec);
   return workOn(
     'listening',
-    ({ playedToSec }) =>
-      playedToSec !== undefined && second > playedToSec && { playedToSec: second },
+    ({ playedToSec = Infinity }) => positionSec > playedToSec && { playedToSec: positionSec },
   );
 }
 

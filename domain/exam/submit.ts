@@ -7,7 +7,7 @@ import { earnXp } from '../xp';
 import { secondsLeft } from './clock';
 import { runningExam } from './running';
 import { hasPerfectSection, percentOf, scoreOf } from './score';
-import { sectionOfTask } from './sections';
+import { sectionOfTask } from './pages';
 
 export function isBlank(exercise: Exercise, answers: Sitting['answers']): boolean {
   return obstacleTo(exercise, answers[exercise.id] ?? '') === 'blank';
@@ -39,6 +39,7 @@ export function submitExam(id: string, exercises: Exercise[]): Rule {
       }
     }
     const scorePct = percentOf(scoreOf(items));
+    const timedOut = secondsLeft(sitting, now) === 0;
     const finished: ExamSession = {
       paperId: session.paperId,
       state: 'finished',
@@ -46,10 +47,18 @@ export function submitExam(id: string, exercises: Exercise[]): Rule {
       finishedAt: Math.min(now.getTime(), sitting.endsAt),
       scorePct,
       perfectSection: hasPerfectSection(items),
-      report: { items, essay: sitting.essay, timedOut: secondsLeft(sitting, now) === 0 },
+      report: { items, essay: sitting.essay, timedOut },
+      unread: timedOut,
     };
     const finish: Rule = () => ({ rows: { exams: { [id]: finished } } });
     // The XP comes last, because the badges are checked with it.
     return inOrder(...attempts, finish, earnXp(scorePct, 'exam'))(tables, now);
+  };
+}
+
+export function markRead(id: string): Rule {
+  return ({ exams }) => {
+    const session = exams[id];
+    return session?.unread ? { rows: { exams: { [id]: { ...session, unread: false } } } } : {};
   };
 }

@@ -66,6 +66,8 @@ export interface ExamSession {
   /** Handing the exam in replaces the sitting with the report. */
   sitting?: Sitting;
   report?: Report;
+  /** Time ran out, and the learner has not yet been through the results. */
+  unread?: boolean;
 }
 export const isExamSession = shape<ExamSession>({
   paperId: text,
@@ -76,4 +78,5 @@ export const isExamSession = shape<ExamSession>({
   perfectSection: optional(flag),
   sitting: optional(isSitting),
   report: optional(isReport),
+  unread: optional(flag),
 });
