@@ -32,7 +32,7 @@ function layer(folders, above, { packages = [], paths = [kitOnly] } = {}) {
 const VIEWS = ['screens', 'components', 'hooks'];
 
 module.exports = defineConfig([
-  { ignores: ['dist*/', 'android/', 'ios/', '.expo/', 'test-results/', 'content/generated/'] },
+  { ignores: ['**/dist*/', 'android/', 'ios/', '.expo/', 'test-results/', 'content/generated/'] },
   expo,
   { rules: { 'import/no-named-as-default-member': 'off' } },
   {

@@ -10,8 +10,10 @@ export const NO_PACK = 'dist-no-pack';
 const UNBUNDLED =
   /^(\.|dist|node_modules$|android$|ios$|docs$|e2e$|test-|playwright|papers|bank-review)|\.(md|tgz)$/;
 
+const UNBUNDLED_FOLDERS = [join('content', 'generated'), join('scripts', 'bench')];
+
 function filesUnder(path: string): string[] {
-  if (!existsSync(path) || path === join('content', 'generated')) return [];
+  if (!existsSync(path) || UNBUNDLED_FOLDERS.includes(path)) return [];
   if (!statSync(path).isDirectory()) return /\.test\.tsx?$/.test(path) ? [] : [path];
   return readdirSync(path).flatMap((name) => filesUnder(join(path, name)));
 }
