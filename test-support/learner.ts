@@ -49,14 +49,20 @@ export async function startApp(store) {
   return app;
 }
 
+function readValue({ values }, key) {
+  const value = JSON.parse(values.get(key) ?? '{}');
+  return value.parts ? JSON.parse(value.parts.map((part) => values.get(part)).join('')) : value;
+}
+
 /** Every row of a log, read as docs/storage.md describes. */
 export function readLog(store, log) {
-  const journal = JSON.parse(store.values.get(KEYS.journal) ?? '{}');
+  const journal = readValue(store, KEYS.journal);
   if (journal.reset) return [];
   const recent = journal[log] ?? [];
   const superseded = recent[0] && KEYS.page(log, recent[0]);
-  const pages = [...store.values].filter(
-    ([key]) => key.startsWith(`${KEY_PREFIX}${log}:`) && key !== superseded,
+  const pages = [...store.values.keys()].filter(
+    (key) =>
+      key.startsWith(`${KEY_PREFIX}${log}:`) && key !== superseded && !key.includes(':part:'),
   );
-  return [...pages.flatMap(([, page]) => JSON.parse(page)), ...recent];
+  return [...pages.flatMap((key) => readValue(store, key)), ...recent];
 }

@@ -59,6 +59,7 @@ export const KEYS = {
   /** Named after its first row, so writing a page again can only replace it with a longer self. */
   page: (log: (typeof LOGS)[number], [createdAt, id]: AttemptRow | XpEventRow): string =>
     `${KEY_PREFIX}${log}:${createdAt}:${id}`,
+  part: (key: string, name: string): string => `${key}:part:${name}`,
   backup: (key: string, at: number): string => `${key}:damaged:${at}`,
 };
 

@@ -9,10 +9,13 @@ import {
   type Journal,
   type KeyValueStore,
 } from './format';
+import { LongValues, parse } from './parts';
 
 export interface Stored {
   tables: Tables;
   journal: Journal;
+  /** The keys whose values are stored in parts. */
+  split?: string[];
 }
 
 export interface DamagedValue {
@@ -25,19 +28,12 @@ export type Reading =
   | { status: 'damaged'; damaged: DamagedValue[] }
   | { status: 'newer' };
 
-function parse(raw: string): unknown {
-  try {
-    return JSON.parse(raw);
-  } catch {
-    return undefined;
-  }
-}
-
 /** Reads the tables and the journal, never a page, and writes nothing. A failed read rejects. */
 export async function readProgress(store: KeyValueStore): Promise<Reading> {
+  const values = new LongValues(store);
   const damaged: DamagedValue[] = [];
   async function read<T>(key: string, check: Check, absent: T): Promise<T> {
-    const raw = await store.getItem(key);
+    const raw = await values.get(key);
     if (raw === null) return absent;
     const value = parse(raw);
     if (check(value)) return value as T;
@@ -58,7 +54,12 @@ export async function readProgress(store: KeyValueStore): Promise<Reading> {
     ]),
   );
   if (damaged.length > 0) return { status: 'damaged', damaged };
-  return { status: 'ready', tables: applyRows(Object.fromEntries(tables), journal.rows), journal };
+  return {
+    status: 'ready',
+    tables: applyRows(Object.fromEntries(tables), journal.rows),
+    journal,
+    split: [...values.split],
+  };
 }
 
 /** Moves each damaged value under a backup key, so that the rest can be opened without it. */
@@ -68,7 +69,7 @@ export async function setAside(
   now: Date,
 ): Promise<void> {
   for (const { key, raw } of damaged) {
-    await store.setItem(KEYS.backup(key, now.getTime()), raw);
+    await new LongValues(store).set(KEYS.backup(key, now.getTime()), raw);
     await store.removeItem(key);
   }
 }

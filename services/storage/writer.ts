@@ -12,6 +12,7 @@ import {
   type KeyValueStore,
   type XpEventRow,
 } from './format';
+import { LongValues } from './parts';
 import type { Stored } from './read';
 
 /** About 50 answers. Past it, the journal is folded into the tables and a new page of each log. */
@@ -27,6 +28,7 @@ function join(earlier: Journal, later: Journal): Journal {
 
 /** Saves changes in order. It can only be made from what a successful read returned. */
 export class ProgressWriter {
+  private readonly values: LongValues;
   private tables: Tables;
   /** The journal as it is on disk. */
   private written: Journal;
@@ -40,6 +42,7 @@ export class ProgressWriter {
     stored: Stored,
     private readonly newId: () => string,
   ) {
+    this.values = new LongValues(store, stored.split);
     this.tables = stored.tables;
     this.written = stored.journal;
     this.resetWanted = stored.journal.reset === true;
@@ -91,7 +94,7 @@ export class ProgressWriter {
     const value = encode(journal);
     this.unwritten = undefined;
     try {
-      await this.store.setItem(KEYS.journal, value);
+      await this.values.set(KEYS.journal, value);
     } catch (error) {
       if (!this.resetWanted) this.unwritten = join(unwritten, this.unwritten ?? EMPTY_JOURNAL);
       throw error;
@@ -103,13 +106,13 @@ export class ProgressWriter {
   /** The journal is emptied last. If the app dies before that, replaying it gives the same state. */
   private async fold(journal: Journal, tables: Tables): Promise<void> {
     for (const name of changedTables(journal.rows)) {
-      await this.store.setItem(KEYS.table(name), encode(tables[name]));
+      await this.values.set(KEYS.table(name), encode(tables[name]));
     }
     for (const log of LOGS) {
       const [first] = journal[log];
-      if (first) await this.store.setItem(KEYS.page(log, first), encode(journal[log]));
+      if (first) await this.values.set(KEYS.page(log, first), encode(journal[log]));
     }
-    await this.store.setItem(KEYS.journal, encode(EMPTY_JOURNAL));
+    await this.values.set(KEYS.journal, encode(EMPTY_JOURNAL));
     this.written = EMPTY_JOURNAL;
   }
 
