@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { EMPTY_TABLES } from '@/domain/rows/tables';
 import { download, isIntact } from '@/services/audio/cache';
 import type { Recording } from '@/types/content';
 import { commit, useProgressStore } from './progress-store';
@@ -15,9 +16,15 @@ export async function saveRecording(recording: Recording): Promise<void> {
   const { id } = recording;
   if (useDownloads.getState()[id] || savedPath(id)) return;
   useDownloads.setState({ [id]: true });
+  const stop = new AbortController();
+  // Only a reset puts the empty tables back.
+  const unwatch = useProgressStore.subscribe(({ tables }) => {
+    if (tables === EMPTY_TABLES) stop.abort();
+  });
   // A failed download leaves the recording as a stream, and the next play tries again.
-  const copy = await download(recording).catch(() => undefined);
-  if (copy) commit(() => ({ rows: { recordings: { [id]: copy } } }));
+  const copy = await download(recording, stop).catch(() => undefined);
+  unwatch();
+  if (copy && !stop.signal.aborted) commit(() => ({ rows: { recordings: { [id]: copy } } }));
   useDownloads.setState({ [id]: false });
 }
 

@@ -9,25 +9,32 @@ export function isIntact({ localPath, bytes }: CachedRecording): boolean {
   return file.exists && file.size === bytes;
 }
 
-/** Resolves to nothing where the platform keeps no copies, and rejects if the download fails or stalls. */
-export async function download({ id, remoteUrl }: Recording): Promise<CachedRecording | undefined> {
+/**
+ * Resolves to nothing where the platform keeps no copies. If the download fails, stalls or is stopped,
+ * it rejects and leaves no file.
+ */
+export async function download(
+  { id, remoteUrl }: Recording,
+  stop: AbortController,
+): Promise<CachedRecording | undefined> {
   // Android leaves a broken download behind, so only a finished one gets the real name.
   const partial = new File(Paths.cache, `${id}.part`);
   const whole = new File(Paths.cache, `${id}.mp3`);
-  const stall = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
   const keepWaiting = (): void => {
     clearTimeout(timer);
-    timer = setTimeout(() => stall.abort(), TIMEOUT_MS);
+    timer = setTimeout(() => stop.abort(), TIMEOUT_MS);
   };
   try {
     keepWaiting();
-    const options = { idempotent: true, signal: stall.signal, onProgress: keepWaiting };
+    const options = { idempotent: true, signal: stop.signal, onProgress: keepWaiting };
     await File.downloadFileAsync(remoteUrl, partial, options);
     await partial.move(whole, { overwrite: true });
+    // A stop can come too late for the download to notice.
+    if (stop.signal.aborted) throw new Error('The download was stopped');
     return { localPath: whole.uri, bytes: whole.size };
   } catch (error) {
-    if (partial.exists) partial.delete();
+    for (const file of [partial, whole]) if (file.exists) file.delete();
     throw error;
   } finally {
     clearTimeout(timer);

@@ -7,6 +7,9 @@ export function isIntact(_copy: CachedRecording): boolean {
   return false;
 }
 
-export async function download(_recording: Recording): Promise<CachedRecording | undefined> {
+export async function download(
+  _recording: Recording,
+  _stop: AbortController,
+): Promise<CachedRecording | undefined> {
   return undefined;
 }
