@@ -48,6 +48,10 @@ module.exports = defineConfig([
           selector: 'Literal[value=/^(#[0-9a-fA-F]{6}|rgba?\\()/]',
           message: 'Colours live in constants/palette.ts.',
         },
+        {
+          selector: 'TaggedTemplateExpression[tag.name="tw"][quasi.expressions.length>0]',
+          message: 'Use tw.style(): React Compiler skips a component that interpolates into tw``.',
+        },
       ],
     },
   },

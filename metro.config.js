@@ -3,4 +3,11 @@ const compileContent = require('./scripts/compile-content');
 
 compileContent();
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+
+// A module then runs when it is first used, so start-up does not pay for what Home does not need.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
+module.exports = config;

@@ -30,22 +30,34 @@ export function changedTables(rows: RowChanges): TableName[] {
   return Object.keys(rows) as TableName[];
 }
 
+type Table = Record<string, unknown>;
+
+/** `inOrder` and then the store apply the same rows, and a long table is slow to copy twice. */
+const applied = new WeakMap<Table, { to: Table; gave: Table }>();
+
+function applyTo(to: Table, changes: Table): Table {
+  const earlier = applied.get(changes);
+  if (earlier?.to === to) return earlier.gave;
+  const gave = { ...to };
+  for (const [id, row] of Object.entries(changes)) {
+    if (row === null) delete gave[id];
+    else gave[id] = row;
+  }
+  applied.set(changes, { to, gave });
+  return gave;
+}
+
 export function applyRows(tables: Tables, rows: RowChanges = {}): Tables {
   const next: Record<TableName, object> = { ...tables };
-  for (const name of changedTables(rows)) {
-    const table: Record<string, unknown> = { ...tables[name] };
-    for (const [id, row] of Object.entries(rows[name] ?? {})) {
-      if (row === null) delete table[id];
-      else table[id] = row;
-    }
-    next[name] = table;
-  }
+  for (const name of changedTables(rows)) next[name] = applyTo(tables[name], rows[name] ?? {});
   return next as Tables;
 }
 
 export function mergeRows(earlier: RowChanges = {}, later: RowChanges = {}): RowChanges {
   const merged: Partial<Record<TableName, object>> = { ...earlier };
-  for (const name of changedTables(later)) merged[name] = { ...earlier[name], ...later[name] };
+  for (const name of changedTables(later)) {
+    merged[name] = earlier[name] ? { ...earlier[name], ...later[name] } : later[name];
+  }
   return merged as RowChanges;
 }
 

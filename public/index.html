@@ -28,6 +28,14 @@
       #root {
         display: flex;
       }
+      #announcer {
+        position: fixed;
+        top: 0;
+        width: 1px;
+        height: 1px;
+        overflow: hidden;
+        clip-path: inset(50%);
+      }
       :focus-visible {
         outline: 3px solid var(--focus);
         outline-offset: 1px;
@@ -42,5 +50,6 @@
   <body>
     <noscript>Ta aplikacja wymaga JavaScriptu. This app needs JavaScript.</noscript>
     <div id="root"></div>
+    <div id="announcer" aria-live="assertive"></div>
   </body>
 </html>

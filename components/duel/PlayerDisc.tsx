@@ -20,7 +20,7 @@ export function PlayerDisc({ player, nickname, large }: PlayerDiscProps): ReactE
     <Tint
       aria-hidden
       gradient={GRADIENT_OF[player]}
-      style={tw`${size} items-center justify-center self-center rounded-full`}
+      style={tw.style(`${size} items-center justify-center self-center rounded-full`)}
     >
       <Text variant={large ? 'score' : 'header'} colour="onPastel" maxFontSizeMultiplier={1.3}>
         {charactersOf(nickname)[0]?.toUpperCase()}

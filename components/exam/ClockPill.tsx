@@ -25,7 +25,9 @@ export function ClockPill(): ReactElement | null {
       accessible
       role="timer"
       aria-label={t('exam.minutesLeft', { minutes })}
-      style={tw`flex-row items-center gap-1 rounded-full border px-2 py-1 bg-${fill} border-${edge}`}
+      style={tw.style(
+        `flex-row items-center gap-1 rounded-full border px-2 py-1 bg-${fill} border-${edge}`,
+      )}
     >
       <Icon name={late ? 'alarm' : 'time-outline'} size={16} colour={ink} />
       {/* The heading font's digits share one width, so the pill holds still. */}

@@ -22,7 +22,7 @@ export function AnswerLine({ label, words, side, testID }: AnswerLineProps): Rea
       {index > 0 && ' '}
       {word.map(({ text, differs }, place) =>
         differs ? (
-          <Text key={place} variant="bodyBold" testID="difference" style={tw`${marked}`}>
+          <Text key={place} variant="bodyBold" testID="difference" style={tw.style(marked)}>
             {text}
           </Text>
         ) : (

@@ -58,7 +58,7 @@ export function Option(props: OptionProps): ReactElement {
         !text && 'justify-center gap-0 px-0',
       )}
     >
-      <View style={tw`min-h-7 min-w-7 items-center justify-center rounded-full ${disc}`}>
+      <View style={tw.style(`min-h-7 min-w-7 items-center justify-center rounded-full ${disc}`)}>
         <Text variant="smallBold" colour={ink}>
           {letter}
         </Text>

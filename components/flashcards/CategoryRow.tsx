@@ -41,7 +41,7 @@ export function CategoryRow({ category }: { category: Theme }): ReactElement {
     <Tap
       testID={`category-${category.id}`}
       aria-label={[name, status, ...spoken].join(', ')}
-      style={tw`${CARD} gap-2 p-3`}
+      style={tw.style(`${CARD} gap-2 p-3`)}
       onPress={() => navigation.navigate('CardSession', { categoryId: category.id })}
     >
       <Row style={tw`justify-between gap-y-1`}>

@@ -27,7 +27,7 @@ export function FlipCard({ card, box, flipped, onFlip }: FlipCardProps): ReactEl
     Animated.timing(scaleX, TURN).start();
   }, [flipped, reducedMotion, scaleX]);
 
-  const face = tw`${CARD} grow gap-3 rounded-3xl p-5`;
+  const face = tw.style(`${CARD} grow gap-3 rounded-3xl p-5`);
   const term = (
     <Text
       variant={flipped ? 'header' : 'figure'}

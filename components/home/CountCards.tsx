@@ -18,7 +18,7 @@ interface CountCardProps {
 function CountCard({ count, label, note, testID, onPress }: CountCardProps): ReactElement {
   const { tw } = useTheme();
   return (
-    <Tap style={tw`${CARD} min-w-32 flex-1 p-3`} onPress={onPress}>
+    <Tap style={tw.style(`${CARD} min-w-32 flex-1 p-3`)} onPress={onPress}>
       <Text variant="figure" testID={testID}>
         {count}
       </Text>

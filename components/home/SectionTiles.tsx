@@ -26,7 +26,7 @@ export function SectionTiles(): ReactElement {
         <Tap
           key={tile.section}
           testID={`tile-${tile.section}`}
-          style={tw`${CARD} grow basis-2/5 items-start p-3`}
+          style={tw.style(`${CARD} grow basis-2/5 items-start p-3`)}
           onPress={() =>
             'tab' in tile
               ? navigation.navigate('Tabs', { screen: tile.tab })

@@ -46,7 +46,9 @@ export function RecordingPlayer({ recording, task, exam }: RecordingPlayerProps)
           aria-label={t(running ? 'listening.pause' : 'listening.play')}
           disabled={disabled}
           onPress={() => (running ? playback.pause() : playback.play())}
-          style={tw`mr-3 items-center justify-center rounded-full ${disabled ? 'bg-outline' : 'bg-action'}`}
+          style={tw.style(
+            `mr-3 items-center justify-center rounded-full ${disabled ? 'bg-outline' : 'bg-action'}`,
+          )}
         >
           <Icon name={running ? 'pause' : 'play'} colour={disabled ? 'quietInk' : 'onAction'} />
         </Tap>

@@ -67,7 +67,11 @@ export function SheetResults(props: SheetResultsProps): ReactElement | null {
               onPress={() => onShowTask(number)}
               style={tw`min-w-1/4 p-0.5`}
             >
-              <View style={tw`grow items-center rounded-xl border p-1 bg-${fill} border-${edge}`}>
+              <View
+                style={tw.style(
+                  `grow items-center rounded-xl border p-1 bg-${fill} border-${edge}`,
+                )}
+              >
                 <Text variant="caption" colour="quietInk">
                   {t('papers.taskShort', { number })}
                 </Text>

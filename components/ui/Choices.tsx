@@ -29,7 +29,9 @@ export function Choices<Value>(props: ChoicesProps<Value>): ReactElement {
         onPress={() => onChange(choice.value)}
         style={tw.style('justify-center py-1', !scrolls && 'grow')}
       >
-        <View style={tw`min-h-10 items-center justify-center rounded-full border px-3 ${look}`}>
+        <View
+          style={tw.style(`min-h-10 items-center justify-center rounded-full border px-3 ${look}`)}
+        >
           <Text variant="smallBold" colour={chosen ? 'onAction' : 'ink'}>
             {choice.label}
           </Text>

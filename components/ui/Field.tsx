@@ -31,7 +31,7 @@ export function Field({ label, counter, error, style, ...rest }: FieldProps): Re
         aria-label={label}
         placeholderTextColor={colours.soft}
         style={[
-          tw`min-h-12 rounded-xl border bg-field px-4 py-3 text-ink ${edge}`,
+          tw.style(`min-h-12 rounded-xl border bg-field px-4 py-3 text-ink ${edge}`),
           { fontFamily, fontSize },
           style,
         ]}

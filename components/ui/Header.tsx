@@ -47,7 +47,8 @@ interface StepHeaderProps extends HeaderProps {
 
 /** The header of anything that is worked through one screen at a time. */
 export function StepHeader(props: StepHeaderProps): ReactElement {
-  const { title, position, total, done = position - 1, trailing } = props;
+  const { title, position, total, trailing } = props;
+  const done = props.done ?? position - 1;
   const { tw } = useTheme();
   const t = useText();
   return (

@@ -22,7 +22,7 @@ export function List<Item extends { id: string }>(props: ListProps<Item>): React
       maxToRenderPerBatch={5}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
-      contentContainerStyle={tw`${GUTTERS}`}
+      contentContainerStyle={tw.style(GUTTERS)}
     />
   );
 }

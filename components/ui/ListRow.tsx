@@ -21,7 +21,7 @@ export function ListRow(props: PropsWithChildren<ListRowProps>): ReactElement {
   const { title, titleLanguage, caption, leading, trailing, children, ...rest } = props;
   const { tw } = useTheme();
   return (
-    <Tap style={tw`${CARD} flex-row items-center gap-3 p-3`} {...rest}>
+    <Tap style={tw.style(`${CARD} flex-row items-center gap-3 p-3`)} {...rest}>
       {leading}
       <View style={tw`flex-1 gap-0.5`}>
         <Text variant="bodyBold" language={titleLanguage}>

@@ -19,7 +19,11 @@ export function Message(props: PropsWithChildren<MessageProps>): ReactElement {
   const { fill, ink } = TONES[tone];
   return (
     <View style={tw`grow justify-center gap-3`}>
-      <View style={tw`h-16 w-16 items-center justify-center self-center rounded-full bg-${fill}`}>
+      <View
+        style={tw.style(
+          `h-16 w-16 items-center justify-center self-center rounded-full bg-${fill}`,
+        )}
+      >
         <Icon name={icon} size={32} colour={ink} />
       </View>
       <Text variant="header" role="heading" style={tw`text-center`}>

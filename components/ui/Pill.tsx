@@ -17,7 +17,7 @@ export function Pill({ label, tone = 'quiet', icon, testID }: PillProps): ReactE
   const { fill, edge, ink } = TONES[tone];
   const box = `max-w-full flex-row items-center gap-1 rounded-full border px-2.5 py-0.5`;
   return (
-    <View testID={testID} style={tw`${box} bg-${fill} border-${edge}`}>
+    <View testID={testID} style={tw.style(`${box} bg-${fill} border-${edge}`)}>
       {icon && <Icon name={icon} size={14} colour={ink} />}
       <Text variant="captionBold" colour={ink} style={tw`shrink`}>
         {label}

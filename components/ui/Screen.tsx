@@ -24,7 +24,7 @@ export function Scroller(props: ScrollViewProps & { ref?: Ref<ScrollView> }): Re
       keyboardShouldPersistTaps="handled"
       // A browser can scroll by keyboard only what it can focus.
       tabIndex={0}
-      contentContainerStyle={[tw`${GUTTERS}`, contentContainerStyle]}
+      contentContainerStyle={[tw.style(GUTTERS), contentContainerStyle]}
       {...rest}
     />
   );
@@ -54,11 +54,11 @@ export function Screen(props: PropsWithChildren<ScreenProps>): ReactElement {
       // The keyboard covers the home bar, so that inset is not added on top of it.
       keyboardVerticalOffset={-paddingBottom}
       testID={testID}
-      style={tw`flex-1 ${finish ? 'bg-finishPage' : 'bg-page'}`}
+      style={tw.style(`flex-1 ${finish ? 'bg-finishPage' : 'bg-page'}`)}
     >
       <View
         style={[
-          tw`flex-1 ${PAGE_WIDTH}`,
+          tw.style(`flex-1 ${PAGE_WIDTH}`),
           {
             paddingTop: top + (header ? 4 : 12),
             paddingBottom,

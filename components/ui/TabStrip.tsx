@@ -27,7 +27,7 @@ export function TabStrip<Value extends string>(props: TabStripProps<Value>): Rea
             aria-selected={selected}
             aria-label={tab.spoken}
             onPress={() => onChange(tab.value)}
-            style={tw`${box} ${selected ? 'border-accent' : 'border-outline'}`}
+            style={tw.style(`${box} ${selected ? 'border-accent' : 'border-outline'}`)}
           >
             <Text variant="smallBold" colour={selected ? 'accent' : 'soft'}>
               {tab.label}

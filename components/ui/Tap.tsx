@@ -1,11 +1,17 @@
 import type { ReactElement } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 
 export interface TapProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-const TARGET = { minHeight: 48, minWidth: 48 };
+const { TARGET } = StyleSheet.create({ TARGET: { minHeight: 48, minWidth: 48 } });
 const PRESSED = { opacity: 0.8 };
 
 /** The base of every control: a role, a thumb-sized target and a pressed look. */

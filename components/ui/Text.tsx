@@ -1,5 +1,10 @@
 import { createContext, useContext, type ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeProps, type TextStyle } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeProps,
+  type TextStyle,
+} from 'react-native';
 import type { Colour } from '@/constants/palette';
 import { useTheme } from '@/contexts/ThemeContext';
 import { LOCALES } from '@/lib/i18n';
@@ -11,7 +16,7 @@ const font = (fontFamily: string, fontSize: number, lineHeight: number): TextSty
   lineHeight,
 });
 
-export const TEXT_STYLES = {
+export const TEXT_STYLES = StyleSheet.create({
   score: font('Heading', 44, 56),
   figure: font('Heading', 30, 38),
   title: font('Heading', 24, 32),
@@ -24,7 +29,7 @@ export const TEXT_STYLES = {
   caption: font('Body', 12, 16),
   captionBold: font('BodyBold', 12, 16),
   overline: { ...font('BodyBold', 12, 16), letterSpacing: 0.6, textTransform: 'uppercase' },
-} satisfies Record<string, TextStyle>;
+});
 
 export interface TextProps extends NativeProps {
   variant?: keyof typeof TEXT_STYLES;
@@ -37,11 +42,11 @@ const InsideText = createContext(false);
 
 /** Nested in another Text, it inherits whatever it does not set. */
 export function Text({ variant, colour, language, style, ...rest }: TextProps): ReactElement {
-  const { colours } = useTheme();
+  const { tw } = useTheme();
   const nested = useContext(InsideText);
   const own = [
     (variant || !nested) && TEXT_STYLES[variant ?? 'body'],
-    (colour || !nested) && { color: colours[colour ?? 'ink'] },
+    (colour || !nested) && tw.style(`text-${colour ?? 'ink'}`),
     style,
   ];
   const spoken = language && { lang: language, accessibilityLanguage: LOCALES[language] };

@@ -25,7 +25,7 @@ export function Checklist({ ticks, rewarded, onEdit }: ChecklistProps): ReactEle
       <Text variant="small" colour="soft" style={tw`-mt-2`}>
         {t(rewarded ? 'writing.checklistRewarded' : 'writing.checklistReward', { xp: XP.essay })}
       </Text>
-      <View role="group" aria-label={t('writing.checklistTitle')} style={tw`${CARD} px-3`}>
+      <View role="group" aria-label={t('writing.checklistTitle')} style={tw.style(`${CARD} px-3`)}>
         {CHECKLIST.map((point, index) => (
           <Tap
             key={point}

@@ -24,7 +24,7 @@ export function EssayRow({ entry }: { entry: ShelfEntry }): ReactElement {
   return (
     <Tap
       testID={saved ? 'essay-row' : 'draft-row'}
-      style={tw`${CARD} gap-1 p-3`}
+      style={tw.style(`${CARD} gap-1 p-3`)}
       onPress={() => navigation.navigate('Essay', { topicId: topic.id, essayId: saved && id })}
     >
       <Text variant="bodyBold" language="pl">
