@@ -1,8 +1,11 @@
+import { randomUUID } from 'node:crypto';
 import { totalXp } from '@/domain/level';
 import { EMPTY_TABLES } from '@/domain/rows/tables';
 import { fakeStorage } from '../../test-support/fake-storage';
 import { answering, readLog, startApp } from '../../test-support/learner';
 import { KEYS } from './format';
+import { readProgress } from './read';
+import { ProgressWriter } from './writer';
 
 const TIME = '2027-03-08T12:00';
 const isPage = (key) => /:(attempts|xpEvents):/.test(key);
@@ -55,17 +58,35 @@ test('no value ever shrinks into the size that iOS stores another way', async ()
   expect(small.map(([key]) => key)).toEqual([KEYS.format]);
 });
 
+/** The rules spend their time copying tables, so this makes an answer's rows itself, in place. */
+function answerInPlace(tables, n) {
+  const [id, correct] = [`item-${n % 1601}`, n % 4 > 0];
+  const createdAt = Date.parse(TIME) + n * 300_000;
+  const today = new Date(createdAt).toISOString().slice(0, 10);
+  const amount = correct ? 10 : 2;
+  const answer = 'have never been';
+  const { tries = 0, right = 0 } = tables.totals[id] ?? {};
+  const mistake = { state: 'open', streakCorrect: 0, dueDate: today, lastAnswer: answer };
+  const rows = {
+    totals: { [id]: { tries: tries + 1, right: right + Number(correct), lastAt: createdAt } },
+    days: { [today]: { xp: (tables.days[today]?.xp ?? 0) + amount } },
+    ...(!correct && { mistakes: { [id]: mistake } }),
+  };
+  for (const name in rows) Object.assign(tables[name], rows[name]);
+  return {
+    rows,
+    attempts: [{ exerciseId: id, answer, correct, mode: 'practice', createdAt }],
+    xpEvents: [{ amount, reason: 'practice', createdAt }],
+  };
+}
+
 test("100,000 answers fit Android's limits, and old pages are never read or rewritten", async () => {
   const store = fakeStorage();
-  const app = await startApp(store);
-  const start = Date.parse(TIME);
+  const stored = await readProgress(store);
+  const writer = new ProgressWriter(store, stored, randomUUID);
   for (let n = 0; n < 100_000; n++) {
-    // Fewer items than the bank has, because copying its tables is most of this test's time.
-    app.apply(
-      answering(`item-${n % 50}`, n % 4 ? 'right' : 'wrong', { answer: 'have never been' }),
-      start + n * 300_000,
-    );
-    if (n % 50 === 49) await app.flush();
+    writer.add(answerInPlace(stored.tables, n), stored.tables);
+    if (n % 50 === 49) await writer.flush();
   }
   const pagesWritten = store.written.filter(isPage);
   expect(new Set(pagesWritten).size).toBe(pagesWritten.length);
@@ -73,9 +94,9 @@ test("100,000 answers fit Android's limits, and old pages are never read or rewr
   expect(store.used()).toBeLessThan(20 * 2 ** 20);
 
   const { tables } = await startApp(store);
-  expect(tables).toEqual(app.tables);
+  expect(tables).toEqual(stored.tables);
   expect(totalXp(tables.days)).toBe(75_000 * 10 + 25_000 * 2);
   expect(store.read.filter(isPage)).toEqual([]);
   expect(readLog(store, 'attempts')).toHaveLength(100_000);
   expect(readLog(store, 'xpEvents')).toHaveLength(100_000);
-}, 180_000);
+});
