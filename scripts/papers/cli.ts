@@ -4,7 +4,8 @@ import { resolve } from 'node:path';
 import { FileFault } from '../read-text';
 import { loadCatalogue } from './catalogue';
 import { importFolder } from './import-folder';
-import { clearPack, defaultPackDir, userPath } from './pack';
+import { userPath } from '../user-path';
+import { clearPack, defaultPackDir } from './pack';
 import { describeDownloads, describePack, describePaper } from './report';
 
 const USAGE = `npm run papers                 import the booklets in papers/

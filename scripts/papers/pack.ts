@@ -7,12 +7,13 @@ import {
   rmSync,
   writeFileSync,
 } from 'node:fs';
-import { join, resolve } from 'node:path';
+import { join } from 'node:path';
 
 import { z } from 'zod';
 
 import { FileFault, readJson } from '../read-text';
 import { paperKeySchema } from './catalogue';
+import { userPath } from '../user-path';
 
 const SUFFIX = '.pack.json';
 
@@ -44,11 +45,6 @@ const packedPaperSchema = z.object({
 });
 
 export type PackedPaper = z.infer<typeof packedPaperSchema>;
-
-/** npm runs scripts in the project's root, but people type paths from where they stand. */
-export function userPath(path: string): string {
-  return resolve(process.env.INIT_CWD ?? '.', path);
-}
 
 export function defaultPackDir(): string {
   const named = process.env.PAPERS_PACK;

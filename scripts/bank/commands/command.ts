@@ -1,5 +1,5 @@
-import { isAbsolute, relative, resolve } from 'node:path';
 import { parseArgs, type ParseArgsConfig } from 'node:util';
+import { userPath } from '../../user-path';
 
 /** The command line makes no sense. */
 export class UsageFault extends Error {}
@@ -16,13 +16,6 @@ type Options = NonNullable<ParseArgsConfig['options']>;
 type Parsed<T extends Options> = ReturnType<
   typeof parseArgs<{ options: T; allowPositionals: true }>
 >;
-
-/** npm runs a script in the project's root, whichever folder the user typed the path in. */
-function userPath(typed: string): string {
-  const path = resolve(process.env.INIT_CWD ?? '.', typed);
-  const inProject = relative('.', path) || '.';
-  return inProject.startsWith('..') || isAbsolute(inProject) ? path : inProject;
-}
 
 export function readOptions<T extends Options>(args: string[], options: T): Parsed<T>['values'] {
   try {
