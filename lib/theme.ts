@@ -1,5 +1,7 @@
-import { StyleSheet } from 'react-native';
-import { create, type Style, type TailwindFn } from 'twrnc';
+import { Platform, StyleSheet } from 'react-native';
+import type { Style, TailwindFn } from 'twrnc';
+// The package's index would also build a default instance, which takes as long as building ours.
+import { create } from 'twrnc/create';
 import { PALETTES, type Palette } from '@/constants/palette';
 
 export type Scheme = keyof typeof PALETTES;
@@ -21,7 +23,11 @@ function register(style: Style): Style {
 }
 
 function twFor(colours: Palette): Tw {
-  const tw = create({ theme: { colors: colours } });
+  const tw = create(
+    { theme: { colors: colours } },
+    Platform.OS,
+    Platform.constants?.reactNativeVersion,
+  );
   const style: Tw['style'] = (...classes) => register(tw.style(...classes));
   return Object.assign((...template: Parameters<TailwindFn>) => register(tw(...template)), {
     style,

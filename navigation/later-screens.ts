@@ -1,3 +1,5 @@
+import { isEnglishWord } from '@/content/english-words';
+import { findExercise } from '@/content/exercises';
 import { BankScreen } from '@/screens/bank/BankScreen';
 import { DuelScreen } from '@/screens/duel/DuelScreen';
 import { ExamScreen } from '@/screens/exam/ExamScreen';
@@ -42,3 +44,9 @@ export const LATER_SCREENS = {
   Settings: SettingsScreen,
   About: AboutScreen,
 };
+
+/** Unpacks the bank while the learner is still looking at Home, so the first tap does not have to. */
+export function warmUp(): void {
+  findExercise('');
+  isEnglishWord('');
+}

@@ -5,12 +5,17 @@ import type { LATER_SCREENS } from './later-screens';
 
 type Screens = typeof LATER_SCREENS;
 
+const WARM_UP_AFTER_MS = 500;
+
 const useLater = create<{ screens?: Screens; failed?: boolean }>(() => ({}));
 
 /** In a browser this is a second script, fetched at once so that the app then works offline. */
 export function loadLaterScreens(): void {
   import('./later-screens').then(
-    ({ LATER_SCREENS: screens }) => useLater.setState({ screens, failed: false }),
+    ({ LATER_SCREENS: screens, warmUp }) => {
+      useLater.setState({ screens, failed: false });
+      setTimeout(warmUp, WARM_UP_AFTER_MS);
+    },
     () => useLater.setState({ failed: true }),
   );
 }

@@ -1,6 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment, useState, type ReactElement } from 'react';
-import { Button, ListRow, Notice, Scroller, SectionTitle, Square } from '@/components/ui';
+import {
+  BelowFold,
+  Button,
+  ListRow,
+  Notice,
+  Scroller,
+  SectionTitle,
+  Square,
+} from '@/components/ui';
 import { entries } from '@/content/entries';
 import { CLOSED_TASKS, entriesOfTask, OPEN_TASKS } from '@/domain/bank-filter';
 import type { BankFilter } from '@/domain/rows/practice-set';
@@ -23,6 +31,20 @@ export function TaskList(): ReactElement {
       .map((taskType) => ({ taskType, pool: entriesOfTask(entries, taskType, filter) }))
       .filter(({ pool }) => pool.length > 0),
   })).filter(({ tasks }) => tasks.length > 0);
+  const [first, ...rest] = groups.map(({ title, tasks }) => (
+    <Fragment key={title}>
+      <SectionTitle title={t(title)} />
+      {tasks.map(({ taskType, pool }) => (
+        <ScopeRow
+          key={taskType}
+          testID={`task-${taskType}`}
+          scope={{ kind: 'task', taskType, filter }}
+          pool={pool}
+          leading={<Square gradient="tasks" text={String(taskType)} />}
+        />
+      ))}
+    </Fragment>
+  ));
   return (
     <Scroller>
       <Filters filter={filter} onChange={setFilter} />
@@ -31,28 +53,18 @@ export function TaskList(): ReactElement {
           <Button look="outlined" label={t('bank.clearFilters')} onPress={() => setFilter({})} />
         </Notice>
       )}
-      {groups.map(({ title, tasks }) => (
-        <Fragment key={title}>
-          <SectionTitle title={t(title)} />
-          {tasks.map(({ taskType, pool }) => (
-            <ScopeRow
-              key={taskType}
-              testID={`task-${taskType}`}
-              scope={{ kind: 'task', taskType, filter }}
-              pool={pool}
-              leading={<Square gradient="tasks" text={String(taskType)} />}
-            />
-          ))}
-        </Fragment>
-      ))}
-      <SectionTitle title={t('bank.wholePapers')} />
-      <ListRow
-        testID="official-papers"
-        title={t('common.sections.papers')}
-        caption={t('bank.papersCaption')}
-        leading={<Square gradient="exam" icon="document-text-outline" />}
-        onPress={() => navigation.navigate('Papers')}
-      />
+      {first}
+      <BelowFold>
+        {rest}
+        <SectionTitle title={t('bank.wholePapers')} />
+        <ListRow
+          testID="official-papers"
+          title={t('common.sections.papers')}
+          caption={t('bank.papersCaption')}
+          leading={<Square gradient="exam" icon="document-text-outline" />}
+          onPress={() => navigation.navigate('Papers')}
+        />
+      </BelowFold>
     </Scroller>
   );
 }

@@ -18,7 +18,7 @@ export function List<Item extends { id: string }>(props: ListProps<Item>): React
       data={items}
       renderItem={({ item, index }) => <View style={tw`gap-3`}>{render(item, index)}</View>}
       ListHeaderComponent={header ? <View style={tw`gap-3`}>{header}</View> : null}
-      initialNumToRender={5}
+      initialNumToRender={3}
       maxToRenderPerBatch={5}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}

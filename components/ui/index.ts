@@ -1,4 +1,5 @@
 export { Bar } from './Bar';
+export { BelowFold } from './BelowFold';
 export { Button } from './Button';
 export { Card, CARD } from './Card';
 export { Choices } from './Choices';

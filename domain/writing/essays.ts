@@ -16,7 +16,7 @@ export const CHECKLIST = [
   'spelling',
 ] as const;
 
-/** Android cannot read back a stored value of more than about 2 MB. */
+/** Start-up reads the whole table, and a browser has about 5 MB for everything. */
 export const MAX_TABLE_BYTES = 1_500_000;
 
 export const BLANK_ESSAY: EssayDraft = { text: '', checklistTicks: [] };

@@ -4,7 +4,7 @@ import { Greeting } from '@/components/home/Greeting';
 import { LevelCard } from '@/components/home/LevelCard';
 import { NextStepHero } from '@/components/home/NextStepHero';
 import { SectionTiles } from '@/components/home/SectionTiles';
-import { Screen, SectionTitle } from '@/components/ui';
+import { BelowFold, Screen, SectionTitle } from '@/components/ui';
 import { useText } from '@/hooks/useText';
 
 export function HomeScreen(): ReactElement {
@@ -16,7 +16,9 @@ export function HomeScreen(): ReactElement {
       <LevelCard />
       <CountCards />
       <SectionTitle title={t('home.sectionsTitle')} />
-      <SectionTiles />
+      <BelowFold>
+        <SectionTiles />
+      </BelowFold>
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { BadgeGrid } from '@/components/progress/BadgeGrid';
 import { Calendar } from '@/components/progress/Calendar';
 import { StreakCard } from '@/components/progress/StreakCard';
 import { XpChart } from '@/components/progress/XpChart';
-import { Screen, SectionTitle, TabTitle } from '@/components/ui';
+import { BelowFold, Screen, SectionTitle, TabTitle } from '@/components/ui';
 import { useProgress } from '@/hooks/useProgress';
 import { useText } from '@/hooks/useText';
 import { useToday } from '@/store/today-store';
@@ -20,9 +20,11 @@ export function ProgressScreen(): ReactElement {
       <LevelCard />
       <SectionTitle title={t('progress.chart.title')} />
       <XpChart days={days} today={today} />
-      <SectionTitle title={t('progress.calendar.title')} />
-      <Calendar days={days} today={today} />
-      <BadgeGrid today={today} />
+      <BelowFold>
+        <SectionTitle title={t('progress.calendar.title')} />
+        <Calendar days={days} today={today} />
+        <BadgeGrid today={today} />
+      </BelowFold>
     </Screen>
   );
 }
