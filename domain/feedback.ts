@@ -1,9 +1,11 @@
-import type { Exercise } from '@/types/content';
+import type { Exercise, TypedExercise } from '@/types/content';
 import type { Outcome } from './answering';
 import { modelAnswer, wordsOf } from './marking';
 import { compareWithKey, type Piece } from './matching/compare';
 import { matchAnswer, modelAnswers } from './matching/match';
 import { normalise } from './matching/normalise';
+
+type Hint = 'spelling' | 'givenWord' | 'wordOrder';
 
 /** Everything that a verdict has to teach, apart from the item's own explanation. */
 export interface Lesson {
@@ -14,8 +16,22 @@ export interface Lesson {
   otherAnswers: string[];
   /** Why this very answer is wrong, in Polish. */
   reason?: string;
+  /** What is wrong with it, where no reason is listed and the kind of fault is plain. */
+  hint?: Hint;
   /** The board lets it pass, though it is not the clean key. */
   tolerated?: boolean;
+}
+
+function hintFor(
+  { form, cue = '' }: TypedExercise,
+  answer: string,
+  models: string[],
+): Hint | undefined {
+  const wordsIn = (text: string): string[] => normalise(text).split(' ').sort();
+  const typed = wordsIn(answer);
+  const mustKeepCue = form === 'keyword' || form === 'dialogue-word';
+  if (mustKeepCue && !wordsIn(cue).every((word) => typed.includes(word))) return 'givenWord';
+  return models.some((model) => wordsIn(model).join() === typed.join()) ? 'wordOrder' : undefined;
 }
 
 export function lessonFor(
@@ -48,5 +64,6 @@ export function lessonFor(
     model,
     otherAnswers: besides(closest),
     reason: match.known?.why,
+    hint: spellingSlip ? 'spelling' : hintFor(exercise, answer, models),
   };
 }

@@ -65,8 +65,8 @@ export function Feedback(props: PropsWithChildren<FeedbackProps>): ReactElement 
         />
       )}
       <AnswerLine side="model" testID="model" label={keyLabel} words={lesson.model} />
-      {lesson.verdict === 'slip' && !lesson.reason && (
-        <Text variant="small">{t('player.slipNote')}</Text>
+      {lesson.hint && !lesson.reason && (
+        <Text variant="small">{t(`player.hints.${lesson.hint}`)}</Text>
       )}
       {lesson.tolerated && <Text variant="small">{t('player.tolerated')}</Text>}
       {lesson.reason !== undefined && (

@@ -24,6 +24,7 @@ test.each([
   ["my brother's bike", 'my brothers bike', false],
   ['is often late', 'often is late', false],
   ["don't know", 'dont know', true],
+  ['who lives', 'who livs', true],
   ['received', 'recieved', true],
   ['any more', 'anymore', true],
 ])('key "%s", typed "%s": spelling slip %s', (key, typed, slip) => {

@@ -21,7 +21,7 @@ export interface Comparison {
 
 type IsEnglishWord = (word: string) => boolean;
 
-const GRAMMAR_ENDING = /(s'|'s|es|s|ed|d|en|n|ing|er|est|ly)$/;
+const GRAMMAR_ENDING = /(s'|'s|s|ed|d|en|n|ing|er|est|ly)$/;
 
 function distance(a: string, b: string): number {
   const changes = diffChars(a, b, { ignoreCase: true });

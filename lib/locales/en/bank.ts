@@ -26,7 +26,7 @@ export const bank = {
     '10': 'Notes in Polish',
     '11': 'Word bank',
     '12': 'Grammar in a text',
-    '13': 'Transforming and translating',
+    '13': 'Transformations',
   },
   completion: '%{percent}% complete',
   unfinished: 'Unfinished',

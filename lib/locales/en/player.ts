@@ -49,7 +49,11 @@ export const player = {
   yourAnswer: 'Your answer',
   noAnswer: 'No answer',
   key: 'The key',
-  slipNote: 'The words are right, but spelling counts in this exam.',
+  hints: {
+    spelling: 'The words are right, but spelling counts in this exam.',
+    givenWord: 'The given word has to be in your answer, unchanged.',
+    wordOrder: 'The words are right, but their order is not.',
+  },
   tolerated: 'The board accepts this, but learn the form in the key.',
   alsoRight: 'Also right',
   meansSame: 'Does your answer mean the same?',

@@ -52,7 +52,11 @@ export const player: InPolish<typeof english> = {
   yourAnswer: 'Twoja odpowiedź',
   noAnswer: 'Brak odpowiedzi',
   key: 'W kluczu',
-  slipNote: 'To dobre słowa, ale na egzaminie liczy się też pisownia.',
+  hints: {
+    spelling: 'To dobre słowa, ale na egzaminie liczy się też pisownia.',
+    givenWord: 'Podany wyraz musi się znaleźć w odpowiedzi, bez zmiany formy.',
+    wordOrder: 'To dobre słowa, ale w złej kolejności.',
+  },
   tolerated: 'CKE to uznaje, ale zapamiętaj formę z klucza.',
   alsoRight: 'Też dobrze',
   meansSame: 'Czy Twoja odpowiedź znaczy to samo?',
