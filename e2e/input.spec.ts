@@ -121,3 +121,21 @@ test('a set of every kind of control can be played by keyboard on a desktop', as
   await page.keyboard.press('Enter');
   await expect(page.getByTestId('summary')).toBeHidden();
 });
+
+for (const [reducedMotion, pieces] of [
+  ['no-preference', 1],
+  ['reduce', 0],
+]) {
+  test(`with reduced motion set to ${reducedMotion}, confetti shows ${pieces} times`, async ({
+    page,
+    app,
+  }) => {
+    await page.emulateMedia({ reducedMotion });
+    await app.open({ rows: FIRST_BADGE });
+    await play.tapHero(page);
+    await play.answer(page, true);
+    await button(page, 'Finish the set').click();
+    await expect(page.getByTestId('score')).toHaveText('1/1');
+    await expect(page.getByTestId('confetti')).toHaveCount(pieces);
+  });
+}

@@ -2,8 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, TEXT_STYLES } from '@/components/ui';
-import { useTheme } from '@/contexts/ThemeContext';
+import { Icon, Text } from '@/components/ui';
 import { useText } from '@/hooks/useText';
 import { HomeScreen } from '@/screens/home/HomeScreen';
 import { later } from './later';
@@ -18,8 +17,10 @@ const TABS = [
   { name: 'Progress', section: 'progress', icon: 'stats-chart', component: later('Progress') },
 ] as const;
 
+/** Any more, and the longest label no longer fits a quarter of a small phone. */
+const LABEL_GROWTH = 1.2;
+
 export function Tabs(): ReactElement {
-  const { colours } = useTheme();
   const t = useText();
   const { bottom } = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
@@ -28,10 +29,16 @@ export function Tabs(): ReactElement {
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
-        tabBarActiveTintColor: colours.accent,
-        tabBarInactiveTintColor: colours.soft,
-        tabBarLabelStyle: TEXT_STYLES.captionBold,
-        tabBarStyle: { height: 42 + 16 * fontScale + bottom },
+        tabBarLabel: ({ focused, children }) => (
+          <Text
+            variant="captionBold"
+            colour={focused ? 'accent' : 'soft'}
+            maxFontSizeMultiplier={LABEL_GROWTH}
+          >
+            {children}
+          </Text>
+        ),
+        tabBarStyle: { height: 42 + 16 * Math.min(fontScale, LABEL_GROWTH) + bottom },
       }}
     >
       {TABS.map(({ name, section, icon, component }) => (
@@ -41,6 +48,7 @@ export function Tabs(): ReactElement {
           component={component}
           options={{
             title: t(`common.sections.${section}`),
+            tabBarAccessibilityLabel: t(`common.sections.${section}`),
             tabBarButtonTestID: `tab-${section}`,
             tabBarIcon: ({ focused }) => (
               <Icon

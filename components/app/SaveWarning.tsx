@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Button, Text } from '@/components/ui';
+import { Button, Pinned, Text } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useText } from '@/hooks/useText';
 import { save, useProgressStore } from '@/store/progress-store';
@@ -17,15 +17,23 @@ export function SaveWarning(): ReactElement | null {
       testID="save-warning"
       style={[tw`flex-row items-center gap-2 bg-wrong pr-2 pb-1 pl-5`, { paddingTop: top + 4 }]}
     >
-      <Text variant="small" colour="wrongInk" role="alert" aria-live="assertive" style={tw`flex-1`}>
-        {t('trouble.saveFailed')}
-      </Text>
-      <Button
-        look="plainDanger"
-        label={t('common.tryAgain')}
-        style={tw`max-w-1/3`}
-        onPress={save}
-      />
+      <Pinned>
+        <Text
+          variant="small"
+          colour="wrongInk"
+          role="alert"
+          aria-live="assertive"
+          style={tw`flex-1`}
+        >
+          {t('trouble.saveFailed')}
+        </Text>
+        <Button
+          look="plainDanger"
+          label={t('common.tryAgain')}
+          style={tw`max-w-1/3 px-2`}
+          onPress={save}
+        />
+      </Pinned>
     </View>
   );
 }

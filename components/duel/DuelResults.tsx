@@ -27,7 +27,7 @@ export function DuelResults({ duel, onRematch, onDone }: DuelResultsProps): Reac
   const scores = PLAYERS.map((player) => (
     <Card key={player} tone={player === winner ? 'right' : undefined} style={tw`flex-1 gap-1 px-2`}>
       <PlayerDisc player={player} nickname={nicknames[player]} />
-      <Text variant="bodyBold" style={tw`text-center`}>
+      <Text variant="bodyBold" maxFontSizeMultiplier={1.2} style={tw`text-center`}>
         {nicknames[player]}
       </Text>
       <Text

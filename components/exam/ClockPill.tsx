@@ -31,7 +31,7 @@ export function ClockPill(): ReactElement | null {
     >
       <Icon name={late ? 'alarm' : 'time-outline'} size={16} colour={ink} />
       {/* The heading font's digits share one width, so the pill holds still. */}
-      <Text variant="section" colour={ink} testID="exam-clock" maxFontSizeMultiplier={1.3}>
+      <Text variant="section" colour={ink} testID="exam-clock">
         {countdown(seconds)}
       </Text>
     </View>

@@ -1,4 +1,5 @@
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, Card, Dialog, IconButton, SectionTitle, Text } from '@/components/ui';
 import { findRuleCard } from '@/content/rules';
@@ -52,6 +53,8 @@ export function RuleButton({ skill }: { skill: string }): ReactElement | null {
   const t = useText();
   const language = useLanguage();
   const [open, setOpen] = useState(false);
+  // An exam that runs out opens over this screen, and a dialog would stay on top of it.
+  useFocusEffect(useCallback(() => () => setOpen(false), []));
   const name = findSkill(skill)?.name[language];
   const card = findRuleCard(skill);
   if (!name || !card) return null;

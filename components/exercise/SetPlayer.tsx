@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { RecordingPlayer } from '@/components/listening/RecordingPlayer';
 import { Button, Screen, StepHeader } from '@/components/ui';
-import { findRecording } from '@/content/papers';
+import { findPaper, findRecording } from '@/content/papers';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { PracticeSet, Step } from '@/domain/rows/practice-set';
 import { idsOf, isSettled, writeDraft } from '@/domain/sets/play';
@@ -13,6 +13,7 @@ import { commit } from '@/store/progress-store';
 import { useRewardStore } from '@/store/reward-store';
 import { findSimilar, goOnTo, putOffInSet } from '@/store/set-actions';
 import type { Exercise } from '@/types/content';
+import { BookletLink } from './BookletLink';
 import { ExerciseView } from './ExerciseView';
 import { PlayerFooter } from './PlayerFooter';
 import { StepFeedback } from './StepFeedback';
@@ -41,6 +42,9 @@ export function SetPlayer({ setKey, set, step, exercises, onEnd }: SetPlayerProp
   const reshuffled = step.mode === 'review' || set.scope.kind === 'misses';
   const needsMore = active.needsBooklet || active.form.startsWith('listening');
   const recording = findRecording(active.audioId);
+  // A recording with no known address can still be found on the board's page.
+  const unheardPaper =
+    needsMore && !active.needsBooklet && !recording && findPaper(active.place?.paperId);
   const canPutOff = step.mode === 'review' && needsMore && unanswered.length > 0;
 
   const feedbackOn = (exercise: Exercise): ReactElement | undefined => {
@@ -98,6 +102,7 @@ export function SetPlayer({ setKey, set, step, exercises, onEnd }: SetPlayerProp
           <>
             <StepPills set={set} step={step} exercise={active} />
             {recording && <RecordingPlayer recording={recording} task={active.taskType} />}
+            {unheardPaper && <BookletLink paper={{ ...unheardPaper, bookletUrl: undefined }} />}
             {canPutOff && (
               <Button
                 look="link"

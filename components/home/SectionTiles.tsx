@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { CARD, Square, Tap, Text } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useText } from '@/hooks/useText';
@@ -20,13 +20,15 @@ export function SectionTiles(): ReactElement {
   const { tw } = useTheme();
   const t = useText();
   const navigation = useNavigation();
+  // Two columns, until large text needs the whole width.
+  const minWidth = 100 * useWindowDimensions().fontScale;
   return (
     <View style={tw`flex-row flex-wrap gap-3`}>
       {TILES.map((tile) => (
         <Tap
           key={tile.section}
           testID={`tile-${tile.section}`}
-          style={tw.style(`${CARD} grow basis-2/5 items-start p-3`)}
+          style={[tw.style(`${CARD} grow basis-2/5 items-start p-3`), { minWidth }]}
           onPress={() =>
             'tab' in tile
               ? navigation.navigate('Tabs', { screen: tile.tab })

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, IconButton, Text } from '@/components/ui';
+import { Button, IconButton, Pinned, Text } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
 import { scoreOf } from '@/domain/sheets/score';
 import { BLANK_SHEET, markSheet, startAfresh, unmarkedOf } from '@/domain/sheets/sheet';
@@ -43,19 +43,21 @@ export function MarkButton({ paperId, exercises, onDone }: SheetActionProps): Re
 
   return (
     <View style={tw`gap-2 px-5 pt-2 pb-3`}>
-      {refused.length > 0 && (
-        <Text variant="small" colour="wrongInk" testID="not-marked">
-          {t('papers.notMarked', { labels })}
-        </Text>
-      )}
-      <Button
-        testID="mark-sheet"
-        label={
-          ready.length > 0 ? t('papers.markCount', { filled: ready.length }) : t('papers.mark')
-        }
-        disabled={ready.length === 0}
-        onPress={mark}
-      />
+      <Pinned>
+        {refused.length > 0 && (
+          <Text variant="small" colour="wrongInk" testID="not-marked">
+            {t('papers.notMarked', { labels })}
+          </Text>
+        )}
+        <Button
+          testID="mark-sheet"
+          label={
+            ready.length > 0 ? t('papers.markCount', { filled: ready.length }) : t('papers.mark')
+          }
+          disabled={ready.length === 0}
+          onPress={mark}
+        />
+      </Pinned>
     </View>
   );
 }

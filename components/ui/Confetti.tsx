@@ -11,7 +11,11 @@ export function Confetti({ gold }: { gold?: boolean }): ReactElement | null {
   const { width } = useWindowDimensions();
   if (useReducedMotion()) return null;
   return (
-    <View aria-hidden style={[tw`absolute inset-0 overflow-hidden`, { pointerEvents: 'none' }]}>
+    <View
+      testID="confetti"
+      aria-hidden
+      style={[tw`absolute inset-0 overflow-hidden`, { pointerEvents: 'none' }]}
+    >
       <ConfettiCannon
         count={40}
         fadeOut

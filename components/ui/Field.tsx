@@ -1,7 +1,11 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { Text, TEXT_STYLES } from './Text';
+
+// No line height, which on iOS sets a single line off centre.
+const { fontFamily, fontSize } = TEXT_STYLES.body;
+const { INPUT } = StyleSheet.create({ INPUT: { fontFamily, fontSize } });
 
 export interface FieldProps extends TextInputProps {
   label: string;
@@ -13,7 +17,6 @@ export interface FieldProps extends TextInputProps {
 
 export function Field({ label, counter, error, style, ...rest }: FieldProps): ReactElement {
   const { tw, colours } = useTheme();
-  const { fontFamily, fontSize } = TEXT_STYLES.body;
   const edge = error ? 'border-wrongEdge' : 'border-fieldEdge';
   return (
     <View style={tw`gap-1`}>
@@ -32,7 +35,7 @@ export function Field({ label, counter, error, style, ...rest }: FieldProps): Re
         placeholderTextColor={colours.soft}
         style={[
           tw.style(`min-h-12 rounded-xl border bg-field px-4 py-3 text-ink ${edge}`),
-          { fontFamily, fontSize },
+          INPUT,
           style,
         ]}
         {...rest}

@@ -53,16 +53,18 @@ export function StepHeader(props: StepHeaderProps): ReactElement {
   const t = useText();
   return (
     <BackRow>
-      <View style={tw`flex-1 gap-1`}>
+      <View style={tw`flex-1`}>
+        <Text variant="smallBold" role="heading">
+          {title}
+        </Text>
         <View style={tw`flex-row items-center gap-2`}>
-          <Text variant="smallBold" role="heading" numberOfLines={1} style={tw`flex-1`}>
-            {title}
-          </Text>
+          <View style={tw`flex-1`}>
+            <Bar share={done / total} label={t('common.outOf', { part: done, whole: total })} />
+          </View>
           <Text variant="small" colour="soft" testID="position">
             {position}/{total}
           </Text>
         </View>
-        <Bar share={done / total} label={t('common.outOf', { part: done, whole: total })} />
       </View>
       {trailing}
     </BackRow>

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { CARD } from './Card';
 import { Icon } from './Icon';
@@ -20,9 +20,11 @@ interface ListRowProps extends Pick<TapProps, 'onPress' | 'testID'> {
 export function ListRow(props: PropsWithChildren<ListRowProps>): ReactElement {
   const { title, titleLanguage, caption, leading, trailing, children, ...rest } = props;
   const { tw } = useTheme();
+  // Very large text needs the width more than the row needs its picture.
+  const roomy = useWindowDimensions().fontScale < 1.5;
   return (
     <Tap style={tw.style(`${CARD} flex-row items-center gap-3 p-3`)} {...rest}>
-      {leading}
+      {(roomy || !trailing) && leading}
       <View style={tw`flex-1 gap-0.5`}>
         <Text variant="bodyBold" language={titleLanguage}>
           {title}

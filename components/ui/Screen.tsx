@@ -9,6 +9,7 @@ import {
 import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/contexts/ThemeContext';
+import { Pinned } from './Text';
 
 /** In a desktop browser or on a tablet, lines stay short enough to read. */
 export const PAGE_WIDTH = 'w-full max-w-160 self-center';
@@ -67,9 +68,13 @@ export function Screen(props: PropsWithChildren<ScreenProps>): ReactElement {
           },
         ]}
       >
-        {header}
+        <Pinned>{header}</Pinned>
         {fixed ? <View style={tw`flex-1`}>{children}</View> : <Scroller>{children}</Scroller>}
-        {footer ? <View style={tw`gap-2 px-5 pt-2 pb-3`}>{footer}</View> : null}
+        {footer ? (
+          <View style={tw`gap-2 px-5 pt-2 pb-3`}>
+            <Pinned>{footer}</Pinned>
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );

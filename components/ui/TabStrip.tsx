@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/contexts/ThemeContext';
 import { Tap } from './Tap';
-import { Text } from './Text';
+import { Pinned, Text } from './Text';
 
 interface TabStripProps<Value extends string> {
   tabs: { value: Value; label: string; spoken?: string; mark?: ReactNode }[];
@@ -29,9 +29,11 @@ export function TabStrip<Value extends string>(props: TabStripProps<Value>): Rea
             onPress={() => onChange(tab.value)}
             style={tw.style(`${box} ${selected ? 'border-accent' : 'border-outline'}`)}
           >
-            <Text variant="smallBold" colour={selected ? 'accent' : 'soft'}>
-              {tab.label}
-            </Text>
+            <Pinned>
+              <Text variant="smallBold" colour={selected ? 'accent' : 'soft'}>
+                {tab.label}
+              </Text>
+            </Pinned>
             {tab.mark}
           </Tap>
         );

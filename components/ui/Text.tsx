@@ -1,4 +1,4 @@
-import { createContext, useContext, type ReactElement } from 'react';
+import { createContext, useContext, type PropsWithChildren, type ReactElement } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
@@ -39,11 +39,25 @@ export interface TextProps extends NativeProps {
 }
 
 const InsideText = createContext(false);
+const InsidePinned = createContext(false);
+
+const PINNED_GROWTH = 1.3;
+/** Headings start large, and at twice their size one long word is wider than a phone. */
+const HEADING_GROWTH: Partial<Record<keyof typeof TEXT_STYLES, number>> = {
+  title: 1.5,
+  header: 1.5,
+};
+
+/** Large text grows less in a bar that stays on screen, which leaves room to read and answer. */
+export function Pinned({ children }: PropsWithChildren): ReactElement {
+  return <InsidePinned value>{children}</InsidePinned>;
+}
 
 /** Nested in another Text, it inherits whatever it does not set. */
 export function Text({ variant, colour, language, style, ...rest }: TextProps): ReactElement {
   const { tw } = useTheme();
   const nested = useContext(InsideText);
+  const growth = useContext(InsidePinned) ? PINNED_GROWTH : variant && HEADING_GROWTH[variant];
   const own = [
     (variant || !nested) && TEXT_STYLES[variant ?? 'body'],
     (colour || !nested) && tw.style(`text-${colour ?? 'ink'}`),
@@ -52,7 +66,7 @@ export function Text({ variant, colour, language, style, ...rest }: TextProps): 
   const spoken = language && { lang: language, accessibilityLanguage: LOCALES[language] };
   return (
     <InsideText value>
-      <NativeText style={own} {...spoken} {...rest} />
+      <NativeText style={own} maxFontSizeMultiplier={growth} {...spoken} {...rest} />
     </InsideText>
   );
 }

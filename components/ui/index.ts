@@ -21,6 +21,6 @@ export { PAGE_WIDTH, Screen, Scroller } from './Screen';
 export { Square } from './Square';
 export { TabStrip } from './TabStrip';
 export { Tap } from './Tap';
-export { Text, TEXT_STYLES } from './Text';
+export { Pinned, Text, TEXT_STYLES } from './Text';
 export { Tint } from './Tint';
 export { TONES, type Tone } from './tones';
