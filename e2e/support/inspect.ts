@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 /** Runs in the page. Returns the route on show, and what is wrong with its controls and layout. */
 function measure() {
