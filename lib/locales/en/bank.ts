@@ -26,7 +26,7 @@ export const bank = {
     '10': 'Notes in Polish',
     '11': 'Word bank',
     '12': 'Grammar in a text',
-    '13': 'Transformations',
+    '13': 'Rewriting and translating',
   },
   completion: '%{percent}% complete',
   unfinished: 'Unfinished',
