@@ -74,6 +74,19 @@ test('time running out elsewhere in the app shows the results, and going back lo
   await expect(page.getByTestId('answer-field')).toHaveValue('half an');
 });
 
+test('time running out closes an open rule card', async ({ page, app }) => {
+  await app.open({ rows: { ...FIRST_BADGE, ...withExam('mock-1') } });
+  await page.getByTestId('tab-bank').click();
+  await page.getByTestId('task-13').click();
+  await give(page, false);
+  await pressMain(page);
+  await page.getByRole('button', { name: /^Rule/ }).click();
+  await expect(page.getByTestId('rule-card')).toBeVisible();
+  await page.clock.fastForward('02:00:00');
+  await expect(page.getByTestId('exam-results')).toBeVisible();
+  await expect(page.getByTestId('rule-card')).toBeHidden();
+});
+
 test('time running out closes an open question, and no more can be answered', async ({
   page,
   app,

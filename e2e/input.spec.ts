@@ -1,6 +1,7 @@
 import { expect, test } from './support/app';
 import * as play from './support/play';
 import { FIRST_BADGE, storedTables, withSet } from './support/stored';
+import { openTopic } from './support/writing';
 
 const { button, exercises } = play;
 
@@ -139,3 +140,22 @@ for (const [reducedMotion, pieces] of [
     await expect(page.getByTestId('confetti')).toHaveCount(pieces);
   });
 }
+
+test('Space presses a tab, a radio, a checkbox and a button, once each', async ({ page, app }) => {
+  await app.open();
+  await page.getByTestId('tab-bank').click();
+  const radio = page.getByRole('radio', { name: 'Original' });
+  await radio.press('Space');
+  await expect(radio).toBeChecked();
+  const tab = page.getByTestId('bank').getByRole('tab').last();
+  await tab.press('Space');
+  await expect(tab).toHaveAttribute('aria-selected', 'true');
+
+  await page.getByTestId('tab-home').click();
+  await openTopic(page);
+  const box = page.getByRole('checkbox').first();
+  await box.press('Space');
+  await expect(box).toBeChecked();
+  await button(page, 'Back').press('Space');
+  await expect(page.getByTestId('writing').or(page.getByTestId('confirm'))).toBeVisible();
+});

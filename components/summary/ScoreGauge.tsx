@@ -27,7 +27,7 @@ export function ScoreGauge(props: ScoreGaugeProps): ReactElement {
   const { tw } = useTheme();
   const t = useText();
   return (
-    <View style={tw`items-center gap-2`}>
+    <View style={tw`items-center gap-2 pt-2`}>
       <Ring
         shape="gauge"
         share={share}

@@ -36,6 +36,7 @@ export function Field({ label, counter, error, style, ...rest }: FieldProps): Re
         style={[
           tw.style(`min-h-12 rounded-xl border bg-field px-4 py-3 text-ink ${edge}`),
           INPUT,
+          { outlineColor: colours.accent },
           style,
         ]}
         {...rest}
