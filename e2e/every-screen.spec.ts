@@ -52,6 +52,12 @@ for (const [phone, { use, textScale }] of Object.entries(PHONES)) {
     for (const [name, [tour, ...routes]] of Object.entries(TOURS)) {
       test(`every ${name} screen is usable and private`, async ({ page, app }) => {
         test.slow();
+        // The same items are dealt on every run.
+        await page.addInitScript(() => {
+          let state = 8;
+          Math.random = () => (state = (state * 48271) % 2147483647) / 2147483647;
+          crypto.randomUUID = () => String(Math.random());
+        });
         const found = [];
         const reached = [];
         page.on('pageerror', ({ message }) => found.push(`page error: ${message}`));

@@ -11,6 +11,7 @@ test('acceptance 12: after a confirmed reset, Home matches a fresh install', asy
 }) => {
   const home = page.getByTestId('home');
   await app.open();
+  await page.getByTestId('tile-duel').waitFor();
   const fresh = await home.innerText();
 
   const [{ id }] = originals;
