@@ -22,7 +22,10 @@ const CLITICS = new Map([
 /** After one of these a pronoun is an object, an inverted subject or the end of a comparison. */
 const NOT_BEFORE_SUBJECT = oneOf(`than as of for with to about from in on at over
   do does did can could will would should must`);
-const ADVERB = oneOf('never just already always ever only also really finally recently');
+const ADVERB = oneOf(`never just already always ever only also really finally recently still
+  actually certainly definitely probably now`);
+/** After these sounds, 's is said as "is" and is not written. */
+const HISSING_END = /(s|x|z|sh|ch|[cgsz]e)$/;
 const PARTICIPLE = oneOf(`\\w+[^e]ed agreed been got had done gone seen made come become known
   grown shown flown drawn thrown worn torn taken given eaten written ridden driven spoken broken
   chosen stolen woken fallen forgotten hidden bought brought thought caught taught found lost left
@@ -37,19 +40,27 @@ function negative({ tokens, end }: FilledGap, at: number): string | undefined {
   return NEGATED.test(verb) ? `${verb}n't` : IRREGULAR_NEGATIVES.get(verb);
 }
 
-function clitic({ tokens, start }: FilledGap, at: number): string | undefined {
+/** "Tom ___" with "is running": the noun is printed, so the answer may start with 's. */
+function followsNoun({ tokens, start }: FilledGap, at: number): boolean {
+  const noun = tokens[at - 1];
+  const inQuestion = tokens.slice(at).find((token) => !isWord(token)) === '?';
+  const isBetweenWords = isWord(noun) && !ADVERB.test(noun ?? '') && !inQuestion;
+  return at === start && isBetweenWords && !HISSING_END.test(noun ?? '');
+}
+
+function clitic(gap: FilledGap, at: number): string | undefined {
+  const { tokens } = gap;
   const [verb = '', next = '', afterNext = ''] = tokens.slice(at);
-  const subject = tokens[at - 1] ?? '';
   const form = CLITICS.get(verb);
-  if (!form?.after.test(subject) || NOT_BEFORE_SUBJECT.test(tokens[at - 2] ?? '')) return undefined;
+  const afterPronoun =
+    form?.after.test(tokens[at - 1] ?? '') && !NOT_BEFORE_SUBJECT.test(tokens[at - 2] ?? '');
+  if (!form || !(afterPronoun || (form.short === "'s" && followsNoun(gap, at)))) return undefined;
   if (!isWord(next) || AFTER_CLAUSE.test(next)) return undefined;
   // "What's it?" is not English, though "What's it like?" is.
   if (next === 'it' && !isWord(afterNext)) return undefined;
-  if (next === 'not') {
-    const isUsual = verb === 'am' || (at > start && /^(is|are)$/.test(verb));
-    return isUsual ? form.short : undefined;
-  }
-  const isMainVerb = /^ha/.test(verb) && !PARTICIPLE.test(ADVERB.test(next) ? afterNext : next);
+  if (verb === 'would' && next === 'not') return undefined;
+  const verbAfter = tokens.slice(at + 1).find((word) => word !== 'not' && !ADVERB.test(word));
+  const isMainVerb = /^ha/.test(verb) && !PARTICIPLE.test(verbAfter ?? '');
   return isMainVerb ? undefined : form.short;
 }
 

@@ -41,7 +41,15 @@ test.each([
   ['I think ___ go.', 'we have to', []],
   ['Why ___ on the list?', 'am I not', []],
   ['Which ___ coming?', 'of you are', []],
-  ['Tom ___ clever but also kind.', 'is not only', []],
+  ['James ___ clever but also kind.', 'is not only', []],
+  ['Look, Tom ___ fast.', 'is running', ["'s running"]],
+  ['My aunt ___ here since May.', 'has worked', ["'s worked"]],
+  ['My aunt ___ early.', 'has to leave', []],
+  ['Alice ___ fast.', 'is running', []],
+  ['Tom really ___ fast.', 'is running', []],
+  ['Which bus ___ from here?', 'is leaving', []],
+  ['Perhaps she ___ today.', 'is not coming', ["'s not coming", "isn't coming"]],
+  ['Sorry, I ___ it.', 'have not read', ["'ve not read", "haven't read"]],
 ])('short-form: "%s" with "%s" asks for %j', (prompt, answer, wanted) => {
   const asked = messages('short-form', { prompt, answers: [answer] });
   expect(asked.map((message) => message.split('"')[1]).sort()).toEqual(wanted);
@@ -85,4 +93,20 @@ test.each([
   ['Why ___ go home?', "don't we"],
 ])('negative-question lets "%s" have "%s"', (prompt, answer) => {
   expect(messages('negative-question', { prompt, answers: [answer] })).toEqual([]);
+});
+
+test('short-list refuses a thirteenth wording, and counts short and full forms as one', () => {
+  const verbs = 'eat like buy cook want need sell catch fry bake grill'.split(' ');
+  const answers = verbs.flatMap((verb) => [`doesn't ${verb}`, `does not ${verb}`]);
+  const item = (...more) => ({ prompt: 'Tom ___ fish.', answers: [...answers, ...more] });
+  expect(messages('short-list', item('hates'))).toEqual([]);
+  expect(messages('short-list', item('hates', 'avoids'))).toEqual([
+    expect.stringContaining('13 wordings'),
+  ]);
+});
+
+test('word-limit asks for no full form of a negative question', () => {
+  const item = { answers: ["isn't there a"], maxWords: 3 };
+  expect(messages('word-limit', { ...item, prompt: 'Excuse me, ___ lift here?' })).toEqual([]);
+  expect(messages('word-limit', { ...item, prompt: 'He ___ lot.' })).toHaveLength(1);
 });
