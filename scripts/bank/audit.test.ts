@@ -1,5 +1,6 @@
 import { drawSample, withoutKeys } from './commands/blind';
 import { compareWithKeys } from './commands/compare';
+import { forJudge } from './commands/offers';
 import { groupByPassage } from './exercise-groups';
 import { choice, gap, passage, typed } from './fixtures/sample';
 import { parseSolutions } from './solutions';
@@ -31,6 +32,17 @@ test('a seed always draws the same sample, and another seed draws another', () =
   expect(drawSample(bank, 10, '1')).toHaveLength(10);
   expect(drawSample(bank, 10, '1')).toEqual(drawSample(bank, 10, '1'));
   expect(drawSample(bank, 10, '2')).not.toEqual(drawSample(bank, 10, '1'));
+});
+
+test("a judge sees each typed answer once, with neither the key nor the solver's verdict", () => {
+  const { prompt, cue } = typed();
+  const offered = (right, wrong) =>
+    forJudge(solve({ id: 'choice', defensible: ['A'] }, { id: 'typed', right, wrong }));
+  const offers = ['Tidy', 'will clean', 'will tidying'];
+  expect(offered(['will clean'], ['will tidying', 'Tidy', 'will clean'])).toEqual([
+    { form: 'translation', id: 'typed', prompt, cue, maxWords: 4, offers },
+  ]);
+  expect(offered(['will tidying', 'Tidy'], ['will clean'])).toEqual(offered(offers, []));
 });
 
 test('each kind of disagreement is shown with the key and counted', () => {

@@ -5,12 +5,23 @@ import { UsageFault, type Command } from './commands/command';
 import { compare } from './commands/compare';
 import { exportBank } from './commands/export';
 import { mark } from './commands/mark';
+import { offers } from './commands/offers';
 import { release } from './commands/release';
 import { review } from './commands/review';
 import { stats } from './commands/stats';
 
 const COMMANDS = new Map<string, Command>(
-  Object.entries({ check, stats, review, export: exportBank, mark, blind, compare, release }),
+  Object.entries({
+    check,
+    stats,
+    review,
+    export: exportBank,
+    mark,
+    blind,
+    offers,
+    compare,
+    release,
+  }),
 );
 
 const USAGE = `Usage: npm run -s bank -- <command>
@@ -22,7 +33,8 @@ const USAGE = `Usage: npm run -s bank -- <command>
   mark             Read JSON Lines of {"answers": [...], "typed": "..."}; print true or false
   blind [--type N] [--form F] [--sample N --seed S]
                    Print original items without their keys, as JSON Lines
-  compare <file>   Hold a solver's JSON Lines against the keys
+  offers <file>    Print a solver's typed answers, unlabelled, for a blind judge
+  compare <file>   Hold a solver's or a judge's JSON Lines against the keys
   release [--retire ID]... [--rewrite ID]...
                    Record the current ids as permanent`;
 

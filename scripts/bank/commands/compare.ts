@@ -1,15 +1,9 @@
 import { indexOfLetter } from '@/domain/letters';
 import { findObstacle, isAccepted } from '@/domain/matching/match';
-import { loadContent } from '../../content/load-content';
-import { FileFault, readText } from '../../read-text';
 import { wholePrompt } from '../shown';
-import {
-  parseSolutions,
-  type ChoiceSolution,
-  type Solution,
-  type TypedSolution,
-} from '../solutions';
-import { readPath, UsageFault, type Command } from './command';
+import type { ChoiceSolution, Solution, TypedSolution } from '../solutions';
+import type { Command } from './command';
+import { readSolutions } from './read-solutions';
 
 type Finding = 'missedKey' | 'secondOption' | 'refused' | 'overLimit' | 'accepted';
 type Disagreement = [Finding, string];
@@ -66,10 +60,4 @@ export function compareWithKeys(solutions: Solution[]): string[] {
   ];
 }
 
-export const compare: Command = (args) => {
-  const path = readPath(args);
-  if (!path) throw new UsageFault("Name the solver's file.");
-  const solutions = parseSolutions(path, readText(path), loadContent().exercises);
-  if (solutions.length === 0) throw new FileFault(`${path} holds no solutions.`);
-  return { lines: compareWithKeys(solutions) };
-};
+export const compare: Command = (args) => ({ lines: compareWithKeys(readSolutions(args)) });
