@@ -21,6 +21,8 @@ export const fullForm = eachTyped((item) =>
     return answerPositions(gap).map((at) => {
       const word = gap.tokens[at] ?? '';
       if (word.endsWith("n't") && opensQuestion(gap, at)) return false;
+      // The order "Don't you worry" has no full form either.
+      if (word === "don't" && gap.tokens[at + 1] === 'you') return false;
       const forms = readings(word)
         .map((reading) => rewrite(gap, at, 1, reading))
         .filter((form) => holdsGivenWord(item, form));
