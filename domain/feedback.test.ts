@@ -25,6 +25,17 @@ test('a right answer is shown with the other accepted ones', () => {
   });
 });
 
+test('a rare answer is right and shown beside the key, but is taught to no one', () => {
+  const rare = { rareAnswers: ['just never gave up'] };
+  expect(lesson('just never gave up', 'right', rare)).toMatchObject({
+    given: 'just never gave up',
+    model: "didn't give up",
+    tolerated: false,
+  });
+  expect(lesson('never gave up', 'right', rare)).toEqual(lesson('never gave up', 'right'));
+  expect(lesson('just gave up', 'wrong', rare)).toEqual(lesson('just gave up', 'wrong'));
+});
+
 test('a slip that the board tolerates is shown beside the clean key', () => {
   const shown = lesson('never gav up', 'right', { alsoAccepted: ['never gav up'] });
   expect(shown).toMatchObject({ tolerated: true, given: 'never gav up', model: "didn't give up" });

@@ -47,10 +47,8 @@ export function lessonFor(
   const models = modelAnswers(exercise);
   const besides = (shown: string): string[] => models.filter((model) => model !== shown);
   const match = matchAnswer(exercise, answer);
-  if (match.kind === 'right') {
-    const model = models.find((form) => normalise(form) === normalise(answer)) ?? plain.model;
-    return { ...plain, model, otherAnswers: besides(model) };
-  }
+  const own = models.find((form) => normalise(form) === normalise(answer));
+  if (own !== undefined) return { ...plain, model: own, otherAnswers: besides(own) };
   if (match.kind !== 'wrong' || exercise.byMeaning || normalise(answer) === '') {
     const [model = plain.model] = models;
     const tolerated = match.kind === 'tolerated';

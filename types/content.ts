@@ -75,6 +75,8 @@ export interface WrongAnswer {
 export interface AnswerKey {
   /** Good English, fit to be shown. The first is the model answer. */
   answers: string[];
+  /** Good English too, but too roundabout or unusual to teach: marked right, never shown. */
+  rareAnswers?: string[];
   /** Slips that the board tolerates: marked right, never shown. */
   alsoAccepted?: string[];
   wrongAnswers?: WrongAnswer[];

@@ -124,3 +124,11 @@ describe('properties', () => {
     );
   });
 });
+
+test('a rare answer is right in its short and full forms, but is no model', () => {
+  const key = { answers: ['hates'], rareAnswers: ["doesn't much like"], maxWords: 4 };
+  expect(matchAnswer(key, 'Doesn’t much like.')).toEqual({ kind: 'right' });
+  expect(matchAnswer(key, 'does not much like')).toEqual({ kind: 'right' });
+  expect(matchAnswer(key, "doesn't much likes")).toEqual({ kind: 'wrong' });
+  expect(modelAnswers(key)).toEqual(['hates']);
+});

@@ -23,6 +23,11 @@ function isFormOf(answer: string, typed: string): boolean {
   return isListed(withFullForms(answer), typed);
 }
 
+/** Every listed answer that is good English, whether it is taught or not. */
+export function goodAnswers({ answers, rareAnswers = [] }: AnswerKey): string[] {
+  return [...answers, ...rareAnswers];
+}
+
 export function findObstacle(key: AnswerKey, typed: string): Obstacle | undefined {
   if (typed.length > MAX_ANSWER_LENGTH) return 'too-long';
   const words = countWords(typed);
@@ -35,7 +40,8 @@ export function findObstacle(key: AnswerKey, typed: string): Obstacle | undefine
 /** An answer that cannot be marked counts as wrong, as it does in an exam. */
 export function matchAnswer(key: AnswerKey, answer: string): Match {
   if (findObstacle(key, answer)) return { kind: 'wrong' };
-  const { answers, alsoAccepted = [], wrongAnswers = [] } = key;
+  const { alsoAccepted = [], wrongAnswers = [] } = key;
+  const answers = goodAnswers(key);
   const typed = normalise(answer);
 
   if (isListed(answers, typed)) return { kind: 'right' };
@@ -56,7 +62,7 @@ export function isAccepted(key: AnswerKey, answer: string): boolean {
   return kind === 'right' || kind === 'tolerated';
 }
 
-/** Every good answer that fits the word limit, each once, the model answer first. */
+/** Each answer worth showing, once in every form that fits the word limit, the model answer first. */
 export function modelAnswers(key: AnswerKey): string[] {
   const forms = key.answers.flatMap(withFullForms);
   return forms.filter(

@@ -21,6 +21,7 @@ import { releasedIds } from './rules/released-ids';
 import { repeatedExplanation } from './rules/repeated-explanation';
 import { sharedOptions } from './rules/shared-options';
 import { shortForm } from './rules/short-form';
+import { shortList } from './rules/short-list';
 import { spelling } from './rules/spelling';
 import { uniqueIds } from './rules/unique-ids';
 import { wordLimit } from './rules/word-limit';
@@ -38,6 +39,7 @@ export const RULES: Record<string, Rule> = {
   'short-form': shortForm,
   'full-form': fullForm,
   'negative-question': negativeQuestion,
+  'short-list': shortList,
   'wrong-answers-refused': wrongAnswersRefused,
   'options-differ': optionsDiffer,
   'passage-gaps': passageGaps,

@@ -44,6 +44,9 @@ function choiceKey({ options, answers: [key] }: ChoiceExercise): Html[] {
 function typedKey(item: TypedExercise): Html[] {
   return [
     tag('li', tag('strong', `✓ ${modelAnswers(item).join(' | ')}`)),
+    ...(item.rareAnswers
+      ? [tag('li', tag('small', `Also accepted: ${item.rareAnswers.join(' | ')}`))]
+      : []),
     ...(item.wrongAnswers ?? []).map(({ answer, why }) =>
       tag('li', '✗ ', tag('s', answer), why && ` ${why}`),
     ),

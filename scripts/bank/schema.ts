@@ -16,6 +16,7 @@ const typed = item.extend({
   prompt: text,
   maxWords: z.literal([3, 4]),
   answers: z.array(text).min(1),
+  rareAnswers: z.array(text).optional(),
   wrongAnswers: z
     .array(z.strictObject({ answer: text, why: text }))
     .min(1)

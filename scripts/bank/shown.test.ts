@@ -18,6 +18,12 @@ test('an exported typed item is complete, with all that is accepted', () => {
   });
 });
 
+test('rare answers are exported in both forms, and listed apart for the teacher', () => {
+  const item = typed({ answers: ['will tidy'], rareAnswers: ["'ll just tidy"] });
+  expect(exported(item).answers).toEqual(['will tidy', "'ll just tidy", 'will just tidy']);
+  expect(reviewPage([item], [])).toContain('Also accepted: &#39;ll just tidy');
+});
+
 test('an export leaves out a full form that the item refuses', () => {
   const item = typed({ answers: ["isn't there"], wrongAnswers: [{ answer: 'is not there' }] });
   expect(exported(item).answers).toEqual(["isn't there"]);

@@ -29,8 +29,10 @@ export function wholePrompt(item: Exercise): string {
 
 /** All that the matcher accepts, typography aside, with the model answer first. */
 export function acceptedAnswers(item: TypedExercise): string[] {
-  const tolerated = (item.alsoAccepted ?? []).flatMap(withFullForms);
+  const untaught = [...(item.rareAnswers ?? []), ...(item.alsoAccepted ?? [])].flatMap(
+    withFullForms,
+  );
   return [
-    ...new Set([...modelAnswers(item), ...tolerated.filter((form) => isAccepted(item, form))]),
+    ...new Set([...modelAnswers(item), ...untaught.filter((form) => isAccepted(item, form))]),
   ];
 }

@@ -1,3 +1,4 @@
+import { goodAnswers } from '@/domain/matching/match';
 import type { Exercise, RuleCard } from '@/types/content';
 import type { Material } from './material';
 import { RULE_CARDS_FILE } from './read-syllabus';
@@ -34,7 +35,7 @@ function itemProse(item: Exercise): Omit<Prose, keyof Place> {
   return {
     english: [item.prompt, item.sourceSentence, hasPolishCue(item) ? '' : item.cue],
     polish: [item.explanation, ...reasons, hasPolishCue(item) ? item.cue : ''],
-    answers: item.answers,
+    answers: goodAnswers(item),
     quotable: wrongForms(item),
   };
 }

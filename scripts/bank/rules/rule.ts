@@ -1,3 +1,4 @@
+import { goodAnswers } from '@/domain/matching/match';
 import type { ChoiceExercise, TypedExercise } from '@/types/content';
 import type { Filed, Material } from '../material';
 
@@ -28,8 +29,12 @@ export function choiceItems({ items }: Material): Filed<ChoiceExercise>[] {
   return items.filter((item) => item.kind === 'choice');
 }
 
+/** Rare answers keep the same rules as the others, so the check sees them as one list. */
 export function eachTyped(check: (item: TypedExercise) => Complaints): Rule {
-  return ({ items }) => faultsIn(items, (item) => (item.kind === 'typed' ? check(item) : []));
+  return ({ items }) =>
+    faultsIn(items, (item) =>
+      item.kind === 'typed' ? check({ ...item, answers: goodAnswers(item), rareAnswers: [] }) : [],
+    );
 }
 
 /** A fault for each thing whose key an earlier one has. */

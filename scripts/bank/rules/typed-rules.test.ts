@@ -17,6 +17,9 @@ test.each([
   ['given-word', { form: 'keyword', cue: 'TIDY', answers: ['tidies'] }, 'lacks the given word'],
   ['given-word', { form: 'dialogue-word', cue: 'do', answers: ["don't"] }, 'lacks the given word'],
   ['wrong-answers-refused', { wrongAnswers: refusing('Will tidy!') }, 'is accepted'],
+  ['word-limit', { rareAnswers: ["won't really tidy up"] }, '"will not really tidy up" is over'],
+  ['answers-accepted', { rareAnswers: ['will tidy'] }, 'listed twice'],
+  ['markup', { rareAnswers: ['will (just) tidy'] }, 'markup'],
   ['markup', { answers: ['will *tidy*'] }, 'markup'],
   ['markup', { answers: ['will tidy/clean'] }, 'markup'],
   ['markup', { answers: ['will tidy (up)'] }, 'markup'],
@@ -94,6 +97,16 @@ test.each([
   ['Why ___ go home?', "don't we"],
 ])('negative-question lets "%s" have "%s"', (prompt, answer) => {
   expect(messages('negative-question', { prompt, answers: [answer] })).toEqual([]);
+});
+
+test('short-list refuses a ninth wording unless it is rare, and counts two forms as one', () => {
+  const verbs = 'eat like buy cook want need sell catch'.split(' ');
+  const answers = verbs.flatMap((verb) => [`doesn't ${verb}`, `does not ${verb}`]);
+  const item = { prompt: 'Tom ___ fish.', answers };
+  expect(messages('short-list', { ...item, rareAnswers: ['hates'] })).toEqual([]);
+  expect(messages('short-list', { ...item, answers: [...answers, 'hates'] })).toEqual([
+    expect.stringContaining('9 wordings'),
+  ]);
 });
 
 test('word-limit asks for no full form of a negative question', () => {
