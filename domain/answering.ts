@@ -54,13 +54,18 @@ export interface Answers {
   results: Record<string, Result>;
 }
 
-/** Marks the drafts that can be marked. An item that already has a result is never marked again. */
-export function markDrafts({ drafts, results }: Answers, exercises: Exercise[]): Reply[] {
-  return exercises.flatMap((exercise) => {
-    const answer = drafts[exercise.id] ?? '';
-    if (results[exercise.id] || obstacleTo(exercise, answer)) return [];
-    return [{ exercise, answer, outcome: mark(exercise, answer) }];
-  });
+/** An item that already has a result is never marked again. */
+export function canBeMarked({ drafts, results }: Answers, exercise: Exercise): boolean {
+  return !results[exercise.id] && !obstacleTo(exercise, drafts[exercise.id] ?? '');
+}
+
+export function markDrafts(answers: Answers, exercises: Exercise[]): Reply[] {
+  return exercises
+    .filter((exercise) => canBeMarked(answers, exercise))
+    .map((exercise) => {
+      const answer = answers.drafts[exercise.id] ?? '';
+      return { exercise, answer, outcome: mark(exercise, answer) };
+    });
 }
 
 /** The learner's own verdict on an answer that is marked by meaning. */

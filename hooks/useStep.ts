@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { MainAction } from '@/components/exercise/PlayerFooter';
-import { markDrafts } from '@/domain/answering';
+import { canBeMarked } from '@/domain/answering';
 import type { Rule } from '@/domain/change';
 import { modelAnswer } from '@/domain/marking';
 import type { PracticeSet } from '@/domain/rows/practice-set';
@@ -61,7 +61,8 @@ export function useStep(
 
   const mainAction = (): MainAction => {
     if (!set.results[active.id]) {
-      return { kind: 'check', disabled: markDrafts(set, exercises).length === 0, onPress: check };
+      const disabled = !exercises.some((exercise) => canBeMarked(set, exercise));
+      return { kind: 'check', disabled, onPress: check };
     }
     if (unsettled) {
       const disabled = marked.includes(unsettled);

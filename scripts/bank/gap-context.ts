@@ -9,7 +9,7 @@ export interface FilledGap {
   end: number;
 }
 
-const TOKEN = /[\p{L}\p{N}'-]+|[^\s"]/gu;
+const TOKEN = /[\p{L}\p{N}\p{Sc}'-]+|[^\s"]/gu;
 
 function tokenise(text: string): string[] {
   // The matcher's normal form drops final punctuation, which the added word shields.

@@ -47,6 +47,7 @@ test.each([
   ['James ___ clever but also kind.', 'is not only', []],
   ['Look, Tom ___ fast.', 'is running', ["'s running"]],
   ['My aunt ___ here since May.', 'has worked', ["'s worked"]],
+  ['My aunt ___ it.', 'has spent £9 on', ["'s spent £9 on"]],
   ['My aunt ___ early.', 'has to leave', []],
   ['Alice ___ fast.', 'is running', []],
   ['Tom really ___ fast.', 'is running', []],
