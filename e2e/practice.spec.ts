@@ -173,6 +173,23 @@ test('a misspelt answer is named a spelling slip, with the missing letter marked
   await expect(page.getByTestId('difference')).toHaveText('p');
 });
 
+test('a rare good answer is right, and only the usual answers are taught', async ({
+  page,
+  app,
+}) => {
+  const item = original.find((e) => e.kind === 'typed' && e.answers[1] && e.rareAnswers?.[1]);
+  const [typed, untyped] = item.rareAnswers;
+  await app.open({ rows: withSet([item.id]) });
+  await play.tapHero(page);
+  await page.getByTestId('answer-field').fill(typed);
+  await play.pressMain(page);
+  await expect(page.getByTestId('feedback')).toContainText('10 XP');
+  await expect(page.getByTestId('given')).toContainText(typed);
+  await expect(page.getByTestId('model')).toHaveText(item.answers[0]);
+  await expect(page.getByTestId('other-answers')).toContainText(item.answers[1]);
+  await expect(page.getByTestId('feedback')).not.toContainText(untyped);
+});
+
 test('a level-up is celebrated once, after the verdict has been read', async ({ page, app }) => {
   await app.open({ rows: { ...FIRST_BADGE, days: { '2027-03-01': { xp: 95 } } } });
   await play.openTask(page, 5);
