@@ -5,13 +5,14 @@ import { isSettled } from './is-settled';
 import { eachTyped } from './rule';
 
 /** After a noun, 's may be a possessive, so only these words and the start of the gap count. */
-const TWO_READINGS =
+const AMBIGUOUS =
   /^(|i|you|he|she|it|we|they|that|there|here|what|where|who|how|when|why)('s|'d)$/;
 
 function readings(word: string): string[] {
-  const [, stem, ending] = TWO_READINGS.exec(word) ?? [];
+  const [, stem, ending] = AMBIGUOUS.exec(word) ?? [];
   if (!ending) return withFullForms(word).slice(1);
-  const verbs = ending === "'s" ? ['is', 'has'] : ['would', 'had'];
+  // In a question, "Where'd you go?" and "What's it mean?" have a third reading.
+  const verbs = ending === "'s" ? ['is', 'has', 'does'] : ['would', 'had', 'did'];
   return verbs.map((verb) => `${stem} ${verb}`.trim());
 }
 

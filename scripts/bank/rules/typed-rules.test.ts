@@ -74,6 +74,7 @@ test.each([
   [["don't you worry"], 0],
   [["it's raining", 'it is raining'], 0],
   [["she's gone", 'she has gone'], 0],
+  [["where'd you", 'where did you'], 0],
   [["Tom's bike"], 0],
   [["let's go"], 0],
 ])('full-form finds in %j %d missing', (answers, count) => {
