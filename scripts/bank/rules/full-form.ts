@@ -5,8 +5,7 @@ import { isSettled } from './is-settled';
 import { eachTyped } from './rule';
 
 /** After a noun, 's may be a possessive, so only these words and the start of the gap count. */
-const AMBIGUOUS =
-  /^(|i|you|he|she|it|we|they|that|there|here|what|where|who|how|when|why)('s|'d)$/;
+const AMBIGUOUS = /^(|i|you|he|she|it|we|they|that|there|here|what|where|who|how|when|why)('s|'d)$/;
 
 function readings(word: string): string[] {
   const [, stem, ending] = AMBIGUOUS.exec(word) ?? [];
