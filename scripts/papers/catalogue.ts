@@ -78,6 +78,8 @@ const noteSchema = z.strictObject({
   explanation: z.string().optional(),
   /** Right answers that the board's key omits. */
   variants: z.array(z.string()).optional(),
+  /** Further ones, which are marked right but not shown. */
+  rareVariants: z.array(z.string()).optional(),
 });
 
 export type ItemKey = z.infer<typeof itemKeySchema>;

@@ -1,4 +1,10 @@
-import { findObstacle, isAccepted, matchAnswer } from '@/domain/matching/match';
+import {
+  findObstacle,
+  goodAnswers,
+  isAccepted,
+  matchAnswer,
+  modelAnswers,
+} from '@/domain/matching/match';
 import { normalise } from '@/domain/matching/normalise';
 import skills from '@/content/skills.json';
 
@@ -49,18 +55,32 @@ describe('with no pack', () => {
 
 describe('marking', () => {
   it.each(typed.map((key) => [key.id, key] as const))('%s follows its lists', (_, key) => {
-    const accepted = [...key.answers, ...(key.alsoAccepted ?? [])];
+    const good = goodAnswers(key);
+    const accepted = [...good, ...(key.alsoAccepted ?? [])];
     const rejected = key.wrongAnswers?.map(({ answer }) => answer) ?? [];
     expect(accepted.filter((answer) => !isAccepted(key, answer))).toEqual([]);
     expect(rejected.filter((answer) => matchAnswer(key, answer).kind !== 'wrong')).toEqual([]);
-    expect(key.answers.filter((answer) => findObstacle(key, answer))).toEqual([]);
-    expect(new Set(key.answers.map(normalise)).size).toBe(key.answers.length);
+    expect(good.filter((answer) => findObstacle(key, answer))).toEqual([]);
+    expect(new Set(good.map(normalise)).size).toBe(good.length);
   });
 
   it("puts our variants after the board's key", () => {
     expect(byId('cke-2023-main-13.2')?.answers.slice(0, 2)).toEqual([
       "didn't close",
       'did not close',
+    ]);
+  });
+
+  it('accepts a rare variant of an open gap without listing it in the verdict', () => {
+    const key = typed.find(({ id }) => id === 'cke-2019-main-6.2');
+    expect(matchAnswer(key, 'love that film')).toEqual({ kind: 'right' });
+    expect(modelAnswers(key)).toEqual([
+      'like it',
+      'love it',
+      'think so',
+      'am enjoying it',
+      'really like it',
+      'enjoy it',
     ]);
   });
 });
@@ -71,7 +91,8 @@ describe('our notes', () => {
       for (const [label, note] of Object.entries(loadNotes(paper.id))) {
         const exercise = byId(`cke-${paper.id}-${label}`);
         expect(exercise).toBeDefined();
-        if (note.variants) expect([exercise?.kind, paper.year < 2025]).toEqual(['typed', true]);
+        if (!note.variants && !note.rareVariants) continue;
+        expect([exercise?.kind, paper.year < 2025]).toEqual(['typed', true]);
       }
     }
   });

@@ -67,6 +67,7 @@ function toExercise(
     cue,
     sourceSentence,
     answers: [...item.answers, ...(note?.variants ?? [])],
+    rareAnswers: note?.rareVariants,
     alsoAccepted: item.alsoAccepted,
     wrongAnswers: item.rejected?.map((answer) => ({ answer })),
     maxWords: task.maxWords,
