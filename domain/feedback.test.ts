@@ -40,3 +40,14 @@ test('a slip that the board tolerates is shown beside the clean key', () => {
   const shown = lesson('never gav up', 'right', { alsoAccepted: ['never gav up'] });
   expect(shown).toMatchObject({ tolerated: true, given: 'never gav up', model: "didn't give up" });
 });
+
+test.each([
+  ['never gav up', 'right'],
+  ['never gave up', 'wrong'],
+])('"%s" stays %s in an old result, whatever the key says now', (answer, outcome) => {
+  expect(lesson(answer, outcome)).toMatchObject({
+    verdict: outcome,
+    given: answer,
+    model: "didn't give up",
+  });
+});

@@ -48,8 +48,12 @@ export function lessonFor(
   const besides = (shown: string): string[] => models.filter((model) => model !== shown);
   const match = matchAnswer(exercise, answer);
   const own = models.find((form) => normalise(form) === normalise(answer));
-  if (own !== undefined) return { ...plain, model: own, otherAnswers: besides(own) };
-  if (match.kind !== 'wrong' || exercise.byMeaning || normalise(answer) === '') {
+  if (own !== undefined && outcome === 'right') {
+    return { ...plain, model: own, otherAnswers: besides(own) };
+  }
+  // A stored outcome stands, though an update may have changed the key since it was given.
+  const isMiss = outcome === 'wrong' && match.kind === 'wrong';
+  if (!isMiss || exercise.byMeaning || normalise(answer) === '') {
     const [model = plain.model] = models;
     const tolerated = match.kind === 'tolerated';
     return { ...plain, model, given: answer || undefined, otherAnswers: besides(model), tolerated };
