@@ -19,6 +19,7 @@ import { optionsDiffer } from './rules/options-differ';
 import { passageGaps } from './rules/passage-gaps';
 import { releasedIds } from './rules/released-ids';
 import { repeatedExplanation } from './rules/repeated-explanation';
+import { sameScene } from './rules/same-scene';
 import { sharedOptions } from './rules/shared-options';
 import { shortForm } from './rules/short-form';
 import { shortList } from './rules/short-list';
@@ -49,6 +50,7 @@ export const RULES: Record<string, Rule> = {
   'letter-balance': letterBalance,
   'longest-option': longestOption,
   'near-duplicate': nearDuplicate,
+  'same-scene': sameScene,
   'repeated-explanation': repeatedExplanation,
   markup,
   spelling,

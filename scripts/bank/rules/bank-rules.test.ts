@@ -37,6 +37,19 @@ test.each([
     'nearly the same as typed',
   ],
   [
+    'same-scene',
+    {
+      items: [
+        typed(),
+        typed({
+          id: 'retold',
+          prompt: 'X: Our guests are here!\nY: Then I ___ this room at once.',
+        }),
+      ],
+    },
+    'retold: the same scene as typed',
+  ],
+  [
     'repeated-explanation',
     { items: [typed(), choice({ explanation: 'mowa o przyszłości!' })] },
     'choice: the same explanation as typed',
