@@ -12,6 +12,8 @@ async function tapAfter(page, ms) {
   await page.mouse.click(x + width - 30, y + height / 2);
 }
 
+const untilPressable = (target) => target.click({ trial: true });
+
 const stopClock = (page) => page.clock.pauseAt(new Date('2027-03-08T13:00:00+01:00'));
 
 test('two taps 80 ms apart leave the feedback up, and steady tapping still gets through', async ({
@@ -29,6 +31,24 @@ test('two taps 80 ms apart leave the feedback up, and steady tapping still gets 
   for (let taps = 0; taps < 5; taps++) await tapAfter(page, 80);
   await expect(page.getByTestId('position')).toHaveText('2/10');
   expect(Object.values((await storedTables(page)).days)).toEqual([{ xp: 10 }]);
+});
+
+test('Check keeps the focus as it becomes Next, and ignores a second key press', async ({
+  page,
+  app,
+}) => {
+  await app.open({ rows: FIRST_BADGE });
+  await play.openTask(page, 5);
+  await play.give(page, true);
+  await stopClock(page);
+  await page.getByTestId('main-action').press('Space');
+  await expect(button(page, 'Next')).toBeFocused();
+  await page.keyboard.press('Space');
+  await expect(page.getByTestId('position')).toHaveText('1/10');
+  await page.clock.runFor(400);
+  await untilPressable(button(page, 'Next'));
+  await page.keyboard.press('Space');
+  await expect(page.getByTestId('position')).toHaveText('2/10');
 });
 
 test('Enter and a tap on Check make one attempt', async ({ page, app }) => {
@@ -114,11 +134,11 @@ test('a set of every kind of control can be played by keyboard on a desktop', as
     await page.keyboard.press('Enter');
     await expect(page.locator('#announcer')).toContainText('Correct.');
     await expect(page.getByTestId('verdict')).toContainText('Correct');
-    await expect(page.getByTestId('main-action')).toBeEnabled();
+    await untilPressable(page.getByTestId('main-action'));
     await page.keyboard.press('Enter');
   }
   await expect(page.getByTestId('score')).toHaveText('5/5');
-  await expect(button(page, 'Done')).toBeEnabled();
+  await untilPressable(button(page, 'Done'));
   await page.keyboard.press('Enter');
   await expect(page.getByTestId('summary')).toBeHidden();
 });

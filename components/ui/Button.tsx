@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Colour } from '@/constants/palette';
 import { useTheme } from '@/contexts/ThemeContext';
 import { Icon, type IconName } from './Icon';
@@ -16,16 +17,18 @@ const LOOKS = {
   hero: { box: 'bg-heroButton min-h-13 px-6', ink: 'onHeroButton' },
 } satisfies Record<string, { box: string; ink: Colour }>;
 
+const { UNTOUCHABLE } = StyleSheet.create({ UNTOUCHABLE: { pointerEvents: 'none' } });
+
 export interface ButtonProps extends Omit<TapProps, 'children'> {
   label: string;
   look?: keyof typeof LOOKS;
   icon?: IconName;
-  /** Ignores presses without looking disabled, for a moment after its meaning changes. */
+  /** Ignores presses for a moment after its meaning changes. Disabling it would drop the focus. */
   waiting?: boolean;
 }
 
 export function Button(props: ButtonProps): ReactElement {
-  const { label, look = 'filled', icon, disabled, waiting, style, ...rest } = props;
+  const { label, look = 'filled', icon, disabled, waiting, style, onPress, ...rest } = props;
   const { tw } = useTheme();
   const ink = disabled ? 'quietInk' : LOOKS[look].ink;
   const box = tw.style(
@@ -34,7 +37,12 @@ export function Button(props: ButtonProps): ReactElement {
     disabled && !look.startsWith('plain') && 'bg-outline border-0',
   );
   return (
-    <Tap disabled={disabled || waiting} style={[box, style]} {...rest}>
+    <Tap
+      disabled={disabled}
+      style={[box, style, waiting && UNTOUCHABLE]}
+      onPress={waiting ? undefined : onPress}
+      {...rest}
+    >
       {icon && <Icon name={icon} size={20} colour={ink} />}
       <Text
         variant={look === 'link' ? 'smallBold' : 'bodyBold'}
