@@ -14,16 +14,20 @@ async function tapAfter(page, ms) {
 
 const untilPressable = (target) => target.click({ trial: true });
 
-const stopClock = (page) => page.clock.pauseAt(new Date('2027-03-08T13:00:00+01:00'));
+/** Gives a right answer to a task's first item, unchecked, and stops the clock. */
+async function readyToCheck(page, app, taskType) {
+  await app.open({ rows: FIRST_BADGE });
+  await play.openTask(page, taskType);
+  const exercise = await play.give(page, true);
+  await page.clock.pauseAt(new Date('2027-03-08T13:00:00+01:00'));
+  return exercise;
+}
 
 test('two taps 80 ms apart leave the feedback up, and steady tapping still gets through', async ({
   page,
   app,
 }) => {
-  await app.open({ rows: FIRST_BADGE });
-  await play.openTask(page, 5);
-  await play.give(page, true);
-  await stopClock(page);
+  await readyToCheck(page, app, 5);
   await tapAfter(page, 0);
   await expect(page.getByTestId('verdict')).toHaveText('Correct');
   await tapAfter(page, 80);
@@ -37,10 +41,7 @@ test('Check keeps the focus as it becomes Next, and ignores a second key press',
   page,
   app,
 }) => {
-  await app.open({ rows: FIRST_BADGE });
-  await play.openTask(page, 5);
-  await play.give(page, true);
-  await stopClock(page);
+  await readyToCheck(page, app, 5);
   await page.getByTestId('main-action').press('Space');
   await expect(button(page, 'Next')).toBeFocused();
   await page.keyboard.press('Space');
@@ -52,10 +53,7 @@ test('Check keeps the focus as it becomes Next, and ignores a second key press',
 });
 
 test('Enter and a tap on Check make one attempt', async ({ page, app }) => {
-  await app.open({ rows: FIRST_BADGE });
-  await play.openTask(page, 6);
-  const { id } = await play.give(page, true);
-  await stopClock(page);
+  const { id } = await readyToCheck(page, app, 6);
   await page.getByTestId('answer-field').press('Enter');
   await tapAfter(page, 20);
   await expect(page.getByTestId('verdict')).toHaveText('Correct');
