@@ -1,6 +1,6 @@
 import { I18n } from 'i18n-js';
+import { deviceLanguageCode } from '@/services/device-language';
 import type { Language } from '@/types/content';
-import { deviceLanguageCode } from './device-language';
 import { en } from './locales/en';
 import { pl } from './locales/pl';
 import type { Paths } from './locales/types';
